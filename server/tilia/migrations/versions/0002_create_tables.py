@@ -1,0 +1,71 @@
+"""Create tables"""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "district",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("holiday_country", sa.Text(), nullable=False),
+        sa.Column("office_email", sa.Text(), nullable=True),
+        sa.Column(
+            "office_language",
+            sa.Enum("en", "cs", name="language", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("tile_url", sa.Text(), nullable=True),
+        sa.Column("tile_attribution", sa.Text(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_district")),
+    )
+    op.create_table(
+        "news_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "district", "organisation", "other", name="newssource", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("source_url", sa.Text(), nullable=True),
+        sa.Column("image_url", sa.Text(), nullable=True),
+        sa.Column("image_description", sa.Text(), nullable=True),
+        sa.Column("is_draft", sa.Boolean(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("notify_residents", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_news_items")),
+    )
+    op.create_index(
+        op.f("ix_news_items_published_at_id"), "news_items", ["published_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_news_items_source_published_at_id"),
+        "news_items",
+        ["source", "published_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("request_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("subject", "name", name=op.f("pk_rate_limit_counters")),
+    )
