@@ -124,6 +124,44 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "staff_members",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "editor", "clerk", "administrator", name="staffrole", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "language",
+            sa.Enum("en", "cs", name="language", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_members")),
+        sa.UniqueConstraint("email", name=op.f("uq_staff_members_email")),
+    )
+    op.create_table(
+        "password_tokens",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["staff_id"], ["staff_members.id"], name=op.f("fk_password_tokens_staff_id")
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_password_tokens")),
+    )
+    op.create_index(
+        op.f("ix_password_tokens_staff_id"), "password_tokens", ["staff_id"], unique=False
+    )
+    op.create_table(
         "places",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -170,3 +208,16 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_places_name_id"), "places", ["name", "id"], unique=False)
     op.create_index(op.f("ix_places_type_valid_to"), "places", ["type", "valid_to"], unique=False)
+    op.create_table(
+        "staff_sessions",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["staff_id"], ["staff_members.id"], name=op.f("fk_staff_sessions_staff_id")
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_staff_sessions")),
+    )
+    op.create_index(
+        op.f("ix_staff_sessions_staff_id"), "staff_sessions", ["staff_id"], unique=False
+    )

@@ -1,0 +1,58 @@
+"""Guards of the admin routes: `APIRouter(dependencies=[REQUIRE_EDITOR])`."""
+
+import secrets
+from typing import Annotated
+
+from fastapi import Depends, Request
+
+from tilia.core.database import DatabaseSession, open_transaction
+from tilia.core.errors import ForbiddenError
+from tilia.staff import tokens
+from tilia.staff.errors import CsrfTokenError, SessionRequiredError
+from tilia.staff.models import StaffMember, StaffRole, StaffSession
+
+# The prefix makes a browser refuse the cookie from a subdomain or without Secure.
+SESSION_COOKIE = "__Host-tilia-session"
+CSRF_COOKIE = "__Host-tilia-csrf"
+CSRF_HEADER = "X-CSRF-Token"
+
+
+def check_csrf_token(request: Request, session_token: str) -> None:
+    expected_token = tokens.derive_csrf_token(session_token)
+    received_token = request.headers.get(CSRF_HEADER, "")
+    if not secrets.compare_digest(received_token.encode(), expected_token.encode()):
+        raise CsrfTokenError(f"header {CSRF_HEADER} does not match the session")
+
+
+async def get_current_staff(request: Request, session: DatabaseSession) -> StaffMember:
+    """Return the signed-in account, detached, and make it the author of `session`'s writes."""
+    session_token = request.cookies.get(SESSION_COOKIE, "")
+    # Its own transaction: a route that converts an upload must not hold a connection meanwhile.
+    async with open_transaction() as lookup_session:
+        staff_member = await tokens.find_token_owner(lookup_session, StaffSession, session_token)
+    if staff_member is None:
+        raise SessionRequiredError("session cookie is missing, expired or revoked")
+    if request.method not in {"GET", "HEAD"}:
+        check_csrf_token(request, session_token)
+    session.info["staff_id"] = staff_member.id
+    return staff_member
+
+
+CurrentStaff = Annotated[StaffMember, Depends(get_current_staff)]
+
+
+class RoleGuard:
+    """Admits the given roles and administrators."""
+
+    def __init__(self, *roles: StaffRole) -> None:
+        self.roles = {*roles, StaffRole.ADMINISTRATOR}
+
+    async def __call__(self, staff_member: CurrentStaff) -> None:
+        if staff_member.role not in self.roles:
+            raise ForbiddenError(f"role {staff_member.role} may not use this route")
+
+
+REQUIRE_STAFF = Depends(RoleGuard(*StaffRole))
+REQUIRE_EDITOR = Depends(RoleGuard(StaffRole.EDITOR))
+REQUIRE_CLERK = Depends(RoleGuard(StaffRole.CLERK))
+REQUIRE_ADMINISTRATOR = Depends(RoleGuard())
