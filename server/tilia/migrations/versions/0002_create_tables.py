@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0002"
 down_revision = "0001"
@@ -44,6 +45,37 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_district")),
     )
     op.create_table(
+        "emergency_alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "severity",
+            sa.Enum(
+                "info", "warning", "critical", name="alertseverity", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("valid_to", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("streets", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_draft", sa.Boolean(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("notify_residents", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_emergency_alerts")),
+    )
+    op.create_index(
+        op.f("ix_emergency_alerts_published_at_id"),
+        "emergency_alerts",
+        ["published_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_emergency_alerts_valid_to"), "emergency_alerts", ["valid_to"], unique=False
+    )
+    op.create_table(
         "news_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
@@ -74,6 +106,45 @@ def upgrade() -> None:
         "news_items",
         ["source", "published_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "topic",
+            sa.Enum(
+                "news",
+                "events",
+                "notices",
+                "cleaning",
+                "emergencies",
+                name="topic",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("install_hash", sa.Text(), nullable=True),
+        sa.Column("street_keys", postgresql.ARRAY(sa.Text()), nullable=True),
+        sa.Column("deduplication_key", sa.Text(), nullable=True),
+        sa.Column("path", sa.Text(), nullable=False),
+        sa.Column("title_en", sa.Text(), nullable=False),
+        sa.Column("title_cs", sa.Text(), nullable=False),
+        sa.Column("body_en", sa.Text(), nullable=False),
+        sa.Column("body_cs", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(topic IS NULL) <> (install_hash IS NULL)", name=op.f("ck_notifications_one_audience")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint("deduplication_key", name=op.f("uq_notifications_deduplication_key")),
+        sa.UniqueConstraint("sequence_number", name=op.f("uq_notifications_sequence_number")),
+    )
+    op.create_index(
+        op.f("ix_notifications_install_hash"), "notifications", ["install_hash"], unique=False
     )
     op.create_table(
         "rate_limit_counters",
@@ -147,6 +218,14 @@ def upgrade() -> None:
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_members")),
         sa.UniqueConstraint("email", name=op.f("uq_staff_members_email")),
+    )
+    op.create_table(
+        "subscriptions",
+        sa.Column("install_hash", sa.Text(), nullable=False),
+        sa.Column("topics", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("street", sa.Text(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("install_hash", name=op.f("pk_subscriptions")),
     )
     op.create_table(
         "password_tokens",

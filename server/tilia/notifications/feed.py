@@ -1,0 +1,81 @@
+"""A device's subscription, and its view of the notification log."""
+
+from sqlalchemy import ColumnElement, false, func, or_, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tilia.core.clock import get_current_time
+from tilia.core.language import Language
+from tilia.core.search import normalize_search_text
+from tilia.notifications.models import Notification, Subscription, Topic
+from tilia.notifications.schemas import (
+    NotificationFeed,
+    NotificationRead,
+    SubscriptionRead,
+    SubscriptionWrite,
+)
+
+PAGE_SIZE = 100
+DEFAULT_SUBSCRIPTION = SubscriptionRead(topics=list(Topic), street=None)
+
+
+async def save_subscription(
+    session: AsyncSession, install_hash: str, values: SubscriptionWrite
+) -> None:
+    columns = {**values.model_dump(mode="json"), "updated_at": get_current_time()}
+    await session.execute(
+        insert(Subscription)
+        .values(install_hash=install_hash, **columns)
+        .on_conflict_do_update(index_elements=[Subscription.install_hash], set_=columns)
+    )
+
+
+async def find_subscription(session: AsyncSession, install_hash: str) -> SubscriptionRead | None:
+    subscription = await session.get(Subscription, install_hash)
+    return SubscriptionRead.model_validate(subscription) if subscription else None
+
+
+def build_subscription_filter(subscription: SubscriptionRead) -> ColumnElement[bool]:
+    if not subscription.topics:
+        return false()
+    if subscription.street:
+        matches_street = Notification.street_keys.contains(
+            [normalize_search_text(subscription.street)]
+        )
+    else:
+        matches_street = Notification.topic == Topic.EMERGENCIES
+    return Notification.topic.in_(subscription.topics) & or_(
+        Notification.street_keys.is_(None), matches_street
+    )
+
+
+async def read_feed(
+    session: AsyncSession, install_hash: str, cursor: int | None, language: Language
+) -> NotificationFeed:
+    """Return the device's messages after `cursor`, oldest first.
+
+    Without a cursor (a new install), or with one beyond the log (after a restore from backup),
+    return no messages and the cursor of the log's end.
+    """
+    subscription = await find_subscription(session, install_hash)
+    end_cursor = await session.scalar(select(func.max(Notification.sequence_number))) or 0
+    notifications: list[Notification] = []
+    if cursor is not None and cursor < end_cursor:
+        statement = select(Notification).where(
+            Notification.sequence_number.between(cursor + 1, end_cursor),
+            or_(Notification.expires_at.is_(None), Notification.expires_at > get_current_time()),
+            or_(
+                Notification.install_hash == install_hash,
+                build_subscription_filter(subscription or DEFAULT_SUBSCRIPTION),
+            ),
+        )
+        notifications += await session.scalars(
+            statement.order_by(Notification.sequence_number).limit(PAGE_SIZE)
+        )
+    has_more = len(notifications) == PAGE_SIZE
+    return NotificationFeed(
+        items=[NotificationRead.from_row(notification, language) for notification in notifications],
+        next_cursor=str(notifications[-1].sequence_number if has_more else end_cursor),
+        has_more=has_more,
+        subscription=subscription,
+    )
