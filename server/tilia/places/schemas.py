@@ -88,7 +88,7 @@ class PlaceRead(ApiModel):
     valid_to: datetime | None
 
 
-class PlaceAdminRead(PlaceRead, VersionedRead):
+class AdminPlaceRead(PlaceRead, VersionedRead):
     shared_place_id: UUID | None
 
 
