@@ -89,6 +89,38 @@ def upgrade() -> None:
         op.f("ix_emergency_alerts_valid_to"), "emergency_alerts", ["valid_to"], unique=False
     )
     op.create_table(
+        "events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "culture", "sport", "social", name="eventcategory", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_all_day", sa.Boolean(), nullable=False),
+        sa.Column("is_cancelled", sa.Boolean(), nullable=False),
+        sa.Column("venue_name", sa.Text(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("image_url", sa.Text(), nullable=True),
+        sa.Column("image_description", sa.Text(), nullable=True),
+        sa.Column("is_draft", sa.Boolean(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("notify_residents", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("starts_at <= ends_at", name=op.f("ck_events_time_order")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+    )
+    op.create_index(op.f("ix_events_ends_at"), "events", ["ends_at"], unique=False)
+    op.create_index(op.f("ix_events_starts_at_id"), "events", ["starts_at", "id"], unique=False)
+    op.create_table(
         "news_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
@@ -158,6 +190,18 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_notifications_install_hash"), "notifications", ["install_hash"], unique=False
+    )
+    op.create_table(
+        "officer_areas",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(collation="cs-CZ-x-icu"), nullable=True),
+        sa.Column("officer_role", sa.Text(collation="cs-CZ-x-icu"), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("hours", sa.Text(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_officer_areas")),
     )
     op.create_table(
         "outbox_mails",
@@ -250,12 +294,140 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_staff_members_email")),
     )
     op.create_table(
+        "streets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(collation="cs-CZ-x-icu"), nullable=False),
+        sa.Column("normalized_name", sa.Text(), nullable=False),
+        sa.Column(
+            "geometry", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("min_lng", sa.Double(), nullable=True),
+        sa.Column("min_lat", sa.Double(), nullable=True),
+        sa.Column("max_lng", sa.Double(), nullable=True),
+        sa.Column("max_lat", sa.Double(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_streets")),
+        sa.UniqueConstraint("name", name=op.f("uq_streets_name")),
+    )
+    op.create_index(
+        op.f("ix_streets_normalized_name"), "streets", ["normalized_name"], unique=False
+    )
+    op.create_table(
         "subscriptions",
         sa.Column("install_hash", sa.Text(), nullable=False),
         sa.Column("topics", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("street", sa.Text(), nullable=True),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("install_hash", name=op.f("pk_subscriptions")),
+    )
+    op.create_table(
+        "weather_days",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("temp_min", sa.Double(), nullable=False),
+        sa.Column("temp_max", sa.Double(), nullable=False),
+        sa.Column(
+            "symbol",
+            sa.Enum(
+                "clear",
+                "partly_cloudy",
+                "cloudy",
+                "fog",
+                "showers",
+                "rain",
+                "thunderstorm",
+                "sleet",
+                "snow",
+                name="weathersymbol",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("precip_mm", sa.Double(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_weather_days")),
+        sa.UniqueConstraint("date", name=op.f("uq_weather_days_date")),
+    )
+    op.create_table(
+        "weather_now",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("temp", sa.Double(), nullable=False),
+        sa.Column(
+            "symbol",
+            sa.Enum(
+                "clear",
+                "partly_cloudy",
+                "cloudy",
+                "fog",
+                "showers",
+                "rain",
+                "thunderstorm",
+                "sleet",
+                "snow",
+                name="weathersymbol",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("observed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_weather_now")),
+    )
+    op.create_table(
+        "cleaning_slots",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("street_id", sa.Uuid(), nullable=False),
+        sa.Column("street_section", sa.Text(), nullable=True),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("from_time", sa.Time(), nullable=True),
+        sa.Column("to_time", sa.Time(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["street_id"], ["streets.id"], name=op.f("fk_cleaning_slots_street_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cleaning_slots")),
+    )
+    op.create_index(
+        op.f("ix_cleaning_slots_date_id"), "cleaning_slots", ["date", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_cleaning_slots_street_id_date"),
+        "cleaning_slots",
+        ["street_id", "date"],
+        unique=False,
+    )
+    op.create_table(
+        "officer_area_streets",
+        sa.Column("officer_area_id", sa.Uuid(), nullable=False),
+        sa.Column("street_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["officer_area_id"],
+            ["officer_areas.id"],
+            name=op.f("fk_officer_area_streets_officer_area_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["street_id"], ["streets.id"], name=op.f("fk_officer_area_streets_street_id")
+        ),
+        sa.PrimaryKeyConstraint(
+            "officer_area_id", "street_id", name=op.f("pk_officer_area_streets")
+        ),
+    )
+    op.create_index(
+        op.f("ix_officer_area_streets_street_id"),
+        "officer_area_streets",
+        ["street_id"],
+        unique=False,
     )
     op.create_table(
         "outbox_attachments",

@@ -1,0 +1,37 @@
+from datetime import datetime
+from enum import StrEnum
+
+from sqlalchemy import CheckConstraint, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tilia.core.models import MediaReference, PublishableEntity
+
+
+class EventCategory(StrEnum):
+    CULTURE = "culture"
+    SPORT = "sport"
+    SOCIAL = "social"
+
+
+class Event(PublishableEntity):
+    """An all-day event runs from 00:00:00 of its first district day to 23:59:59 of its last."""
+
+    __tablename__ = "events"
+    __table_args__ = (
+        Index(None, "starts_at", "id"),
+        Index(None, "ends_at"),
+        CheckConstraint("starts_at <= ends_at", name="time_order"),
+    )
+
+    title: Mapped[str]
+    category: Mapped[EventCategory]
+    starts_at: Mapped[datetime]
+    ends_at: Mapped[datetime]
+    is_all_day: Mapped[bool]
+    is_cancelled: Mapped[bool]
+    venue_name: Mapped[str | None]
+    lat: Mapped[float | None]
+    lng: Mapped[float | None]
+    description: Mapped[str]
+    image_url: Mapped[str | None] = mapped_column(MediaReference)
+    image_description: Mapped[str | None]

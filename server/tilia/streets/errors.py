@@ -1,0 +1,26 @@
+from tilia.core.errors import ProblemError
+from tilia.core.language import Language, LocalizedText
+
+
+class DuplicateStreetError(ProblemError):
+    status = 409
+    code = "duplicate_street"
+    field = "name"
+    message = LocalizedText(
+        en="{name} is already in the street list.", cs="Ulice {name} už v seznamu je."
+    )
+
+
+class UnknownStreetError(ProblemError):
+    status = 422
+    code = "unknown_street"
+    message = LocalizedText(
+        en="{name} is not in the street list.", cs="Ulice {name} není v seznamu ulic."
+    )
+
+    def __init__(self, request_field: str, name: str) -> None:
+        super().__init__(f"{request_field}: street {name!r} does not exist", name=name)
+        self.request_field = request_field
+
+    def render_field_errors(self, language: Language) -> dict[str, str]:
+        return {self.request_field: self.render_message(language)}

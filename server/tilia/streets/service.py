@@ -1,0 +1,105 @@
+from collections.abc import Iterable, Sequence
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tilia.core.database import acquire_transaction_lock
+from tilia.core.entities import add_entity
+from tilia.streets.errors import DuplicateStreetError, UnknownStreetError
+from tilia.streets.geometry import (
+    METERS_PER_LATITUDE_DEGREE,
+    get_meters_per_longitude_degree,
+    measure_distance_meters,
+)
+from tilia.streets.models import Street
+from tilia.streets.names import normalize_street_name
+from tilia.streets.schemas import StreetWrite, clean_street_name
+
+NEAREST_STREET_RADIUS_METERS = 300
+
+
+async def list_streets(session: AsyncSession) -> Sequence[Street]:
+    return (await session.scalars(select(Street).order_by(Street.name))).all()
+
+
+async def list_street_candidates(session: AsyncSession, names: Iterable[str]) -> Sequence[Street]:
+    normalized_names = {normalize_street_name(name) for name in names}
+    statement = select(Street).where(Street.normalized_name.in_(normalized_names))
+    return (await session.scalars(statement)).all()
+
+
+def has_same_spelling(street: Street, name: str) -> bool:
+    return street.name.casefold() == clean_street_name(name).casefold()
+
+
+def match_street(candidates: Iterable[Street], name: str) -> Street | None:
+    """Return the only street that `name` can mean. Diacritics decide between several."""
+    normalized_name = normalize_street_name(name)
+    matches = [street for street in candidates if street.normalized_name == normalized_name]
+    if len(matches) == 1:
+        return matches[0]
+    return next((street for street in matches if has_same_spelling(street, name)), None)
+
+
+async def find_street_by_name(session: AsyncSession, name: str) -> Street | None:
+    return match_street(await list_street_candidates(session, [name]), name)
+
+
+async def resolve_street_names(
+    session: AsyncSession, names: Sequence[str], *, field: str
+) -> list[Street]:
+    """Return the distinct streets of `names`, or raise a 422 for the request's `field`."""
+    candidates = await list_street_candidates(session, names)
+    streets = []
+    for name in names:
+        street = match_street(candidates, name)
+        if street is None:
+            raise UnknownStreetError(field, name)
+        streets.append(street)
+    return list(dict.fromkeys(streets))
+
+
+async def find_nearest_street(session: AsyncSession, lat: float, lng: float) -> Street | None:
+    """Return the nearest street within NEAREST_STREET_RADIUS_METERS."""
+    lat_margin = NEAREST_STREET_RADIUS_METERS / METERS_PER_LATITUDE_DEGREE
+    lng_margin = NEAREST_STREET_RADIUS_METERS / get_meters_per_longitude_degree(lat)
+    candidates = await session.scalars(
+        select(Street)
+        .where(
+            Street.min_lat <= lat + lat_margin,
+            Street.max_lat >= lat - lat_margin,
+            Street.min_lng <= lng + lng_margin,
+            Street.max_lng >= lng - lng_margin,
+        )
+        .order_by(Street.name)
+    )
+    distances = {
+        street: measure_distance_meters(street.geometry, lat, lng)
+        for street in candidates
+        if street.geometry
+    }
+    nearby_streets = [
+        street for street, distance in distances.items() if distance <= NEAREST_STREET_RADIUS_METERS
+    ]
+    return min(nearby_streets, key=lambda street: distances[street], default=None)
+
+
+async def check_unique_name(session: AsyncSession, name: str, street: Street | None = None) -> None:
+    await acquire_transaction_lock(session, "street_names")
+    for candidate in await list_street_candidates(session, [name]):
+        if candidate is not street and has_same_spelling(candidate, name):
+            raise DuplicateStreetError(f"street {name!r} already exists", name=candidate.name)
+
+
+async def create_street(session: AsyncSession, values: StreetWrite) -> Street:
+    await check_unique_name(session, values.name)
+    return await add_entity(session, Street(**values.model_dump(mode="json")))
+
+
+async def update_street(session: AsyncSession, street: Street, values: StreetWrite) -> Street:
+    await check_unique_name(session, values.name, street)
+    street.name = values.name
+    # JSON mode yields lists, as the column does, so an unchanged geometry compares as equal.
+    street.geometry = values.geometry.model_dump(mode="json") if values.geometry else None
+    await session.flush()
+    return street
