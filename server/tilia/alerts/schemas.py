@@ -23,7 +23,7 @@ class AlertWrite(PublishableWrite):
     body: Annotated[Text, Field(min_length=1, max_length=5000)]
     severity: AlertSeverity = AlertSeverity.WARNING
     valid_to: Instant
-    streets: Annotated[list[Title], Field(max_length=500)] = []
+    streets: list[Title] = Field(default=[], max_length=500)
     notify_residents: bool = True
 
     @field_validator("valid_to")
