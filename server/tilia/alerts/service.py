@@ -9,6 +9,7 @@ from tilia.alerts.schemas import AlertWrite
 from tilia.core.clock import get_current_time
 from tilia.core.entities import add_entity, get_entity, update_entity
 from tilia.core.pagination import PageRequest, fetch_page
+from tilia.core.publishing import PublishingStatus, build_publishing_filter
 from tilia.core.search import build_search_filter
 
 SEVERITY_ORDER = (AlertSeverity.CRITICAL, AlertSeverity.WARNING, AlertSeverity.INFO)
@@ -34,9 +35,12 @@ async def get_published_alert(session: AsyncSession, alert_id: UUID) -> Emergenc
 
 
 async def list_all_alerts(
-    session: AsyncSession, page: PageRequest, query: str | None = None
+    session: AsyncSession, page: PageRequest, query: str | None, status: PublishingStatus | None
 ) -> tuple[Sequence[EmergencyAlert], str | None]:
-    statement = select(EmergencyAlert).where(build_search_filter(query, EmergencyAlert.title))
+    statement = select(EmergencyAlert).where(
+        build_publishing_filter(EmergencyAlert, status),
+        build_search_filter(query, EmergencyAlert.title),
+    )
     return await fetch_page(
         session, statement, page, [EmergencyAlert.published_at, EmergencyAlert.id]
     )
