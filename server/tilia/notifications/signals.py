@@ -1,51 +1,65 @@
 """Tells connected devices that the notification log has grown. A signal carries no content."""
 
 import asyncio
+import json
 from contextlib import suppress
 
-from fastapi import WebSocket, WebSocketDisconnect
+from starlette.types import ASGIApp, Receive, Scope, Send
 
 from tilia.core.listener import database_listener
 from tilia.notifications.log import NOTIFICATION_CHANNEL
 
+SOCKET_PATH = "/api/v1/notifications/socket"
 # Devices fetch after a random delay of up to this much per open socket: 200 requests a second.
 FETCH_INTERVAL_MS = 5
 
 
 class SignalBroadcaster:
-    """Each socket has its own flag and sender task, so a client that never reads blocks only
-    itself, and the signals that it misses collapse into one."""
-
     def __init__(self) -> None:
-        self._pending_flags: set[asyncio.Event] = set()
+        self._send_functions: set[Send] = set()
+        self._is_pending = False
+        self._broadcast_task: asyncio.Task[None] | None = None
 
-    def broadcast_signal(self) -> None:
-        for is_pending in self._pending_flags:
-            is_pending.set()
-
-    async def serve_socket(self, websocket: WebSocket) -> None:
-        is_pending = asyncio.Event()
-        # Added before the handshake ends, so a client that fetches on open misses nothing.
-        self._pending_flags.add(is_pending)
+    async def serve_socket(self, receive: Receive, send: Send) -> None:
+        await receive()  # websocket.connect
+        await send({"type": "websocket.accept"})
+        self._send_functions.add(send)
         try:
-            await websocket.accept()
-            sender_task = asyncio.create_task(self._send_signals(websocket, is_pending))
-            try:
-                # Clients send nothing: the first event, a message or a disconnect, ends the socket.
-                await websocket.receive()
-            finally:
-                sender_task.cancel()
+            # Clients send nothing: the next event, a message or a disconnect, ends the socket.
+            await receive()
         finally:
-            self._pending_flags.discard(is_pending)
+            self._send_functions.discard(send)
 
-    async def _send_signals(self, websocket: WebSocket, is_pending: asyncio.Event) -> None:
-        with suppress(WebSocketDisconnect):
-            while True:
-                await is_pending.wait()
-                is_pending.clear()
-                max_delay_ms = len(self._pending_flags) * FETCH_INTERVAL_MS
-                await websocket.send_json({"maxDelayMs": max_delay_ms})
+    def request_broadcast(self) -> None:
+        """Signal every socket soon. Requests made in the meantime share that broadcast."""
+        self._is_pending = True
+        if self._broadcast_task is None or self._broadcast_task.done():
+            self._broadcast_task = asyncio.create_task(self._broadcast_signals())
+
+    async def _broadcast_signals(self) -> None:
+        while self._is_pending:
+            self._is_pending = False
+            text = json.dumps({"maxDelayMs": len(self._send_functions) * FETCH_INTERVAL_MS})
+            for send in list(self._send_functions):
+                # A send only waits when unread signals fill the client's buffer, so that client is
+                # skipped. The ASGI server raises OSError or RuntimeError for a closing socket.
+                with suppress(TimeoutError, OSError, RuntimeError):
+                    async with asyncio.timeout(0):
+                        await send({"type": "websocket.send", "text": text})
 
 
 signal_broadcaster = SignalBroadcaster()
-database_listener.subscribe_channel(NOTIFICATION_CHANNEL, signal_broadcaster.broadcast_signal)
+database_listener.subscribe_channel(NOTIFICATION_CHANNEL, signal_broadcaster.request_broadcast)
+
+
+class SignalSocketMiddleware:
+    """Serves the socket ahead of the router, whose call stack would cost each one 12 kB more."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] == "websocket" and scope["path"] == SOCKET_PATH:
+            await signal_broadcaster.serve_socket(receive, send)
+        else:
+            await self.app(scope, receive, send)
