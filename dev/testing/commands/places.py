@@ -2,7 +2,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.testing.commands import CommandValues
 from tilia.places import service
-from tilia.places.models import Place
 from tilia.places.schemas import PlaceRead, PlaceWrite
 
 
@@ -12,8 +11,4 @@ async def create_place(session: AsyncSession, values: CommandValues) -> PlaceRea
 
 
 async def create_places(session: AsyncSession, values: CommandValues) -> None:
-    """Insert `values["places"]` in one flush."""
-    session.add_all(
-        Place(**PlaceWrite.model_validate(place_values).model_dump())
-        for place_values in values["places"]
-    )
+    await service.create_places(session, map(PlaceWrite.model_validate, values["places"]))

@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, delete, or_, select
@@ -56,6 +56,20 @@ async def create_place(
     session: AsyncSession, values: PlaceWrite, *, shared_place_id: UUID | None = None
 ) -> Place:
     return await add_entity(session, Place(**values.model_dump(), shared_place_id=shared_place_id))
+
+
+async def create_places(session: AsyncSession, values_list: Iterable[PlaceWrite]) -> list[Place]:
+    places = [Place(**values.model_dump()) for values in values_list]
+    session.add_all(places)
+    await session.flush()
+    return places
+
+
+async def update_places(session: AsyncSession, updates: Iterable[tuple[Place, PlaceWrite]]) -> None:
+    for place, values in updates:
+        for name, value in values.model_dump().items():
+            setattr(place, name, value)
+    await session.flush()
 
 
 async def update_place(session: AsyncSession, place: Place, values: PlaceWrite) -> Place:
