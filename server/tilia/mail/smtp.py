@@ -17,9 +17,6 @@ from tilia.mail.models import OutboxMail
 SMTP_TIMEOUT_SECONDS = 15
 DEFAULT_PORTS_BY_SCHEME = {"smtp": 25, "smtp+starttls": 587, "smtps": 465}
 
-# Not every relay accepts 8-bit bodies.
-MESSAGE_POLICY = SMTP.clone(cte_type="7bit")
-
 
 class MailRejectedError(Exception):
     """The server is working, but did not accept this recipient or content."""
@@ -33,7 +30,7 @@ class MailRejectedError(Exception):
 def build_message(mail: OutboxMail) -> EmailMessage:
     sender = get_settings().mail_from
     sender_domain = parseaddr(sender)[1].rpartition("@")[2]
-    message = EmailMessage(MESSAGE_POLICY)
+    message = EmailMessage(SMTP)
     message["From"] = sender
     message["To"] = mail.recipient
     if mail.reply_to:
@@ -43,10 +40,11 @@ def build_message(mail: OutboxMail) -> EmailMessage:
     # The same in every attempt, so that a mailbox can discard a repeated delivery.
     message["Message-ID"] = f"<{mail.id}@{sender_domain}>"
     message["Auto-Submitted"] = "auto-generated"
-    message.set_content(mail.text)
+    # Not every relay accepts an 8-bit body.
+    message.set_content(mail.text, cte="quoted-printable")
     for attachment in mail.attachments:
         content_type = cast(
-            ContentTypeHeader, MESSAGE_POLICY.header_factory("Content-Type", attachment.media_type)
+            ContentTypeHeader, SMTP.header_factory("Content-Type", attachment.media_type)
         )
         message.add_attachment(
             attachment.content,

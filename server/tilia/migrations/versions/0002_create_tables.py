@@ -323,6 +323,27 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("install_hash", name=op.f("pk_subscriptions")),
     )
     op.create_table(
+        "suggestions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("handled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("install_hash", sa.Text(), nullable=True),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_suggestions")),
+        sa.UniqueConstraint(
+            "install_hash",
+            "idempotency_key",
+            name=op.f("uq_suggestions_install_hash_idempotency_key"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_suggestions_created_at_id"), "suggestions", ["created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_suggestions_email"), "suggestions", ["email"], unique=False)
+    op.create_table(
         "weather_days",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
@@ -406,6 +427,30 @@ def upgrade() -> None:
         ["street_id", "date"],
         unique=False,
     )
+    op.create_table(
+        "notices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("reference_number", sa.Text(), nullable=True),
+        sa.Column("department_id", sa.Uuid(), nullable=True),
+        sa.Column("posted_at", sa.Date(), nullable=False),
+        sa.Column("remove_at", sa.Date(), nullable=True),
+        sa.Column("source_url", sa.Text(), nullable=True),
+        sa.Column("is_draft", sa.Boolean(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("notify_residents", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("remove_at >= posted_at", name=op.f("ck_notices_date_order")),
+        sa.ForeignKeyConstraint(
+            ["department_id"], ["departments.id"], name=op.f("fk_notices_department_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notices")),
+    )
+    op.create_index(op.f("ix_notices_department_id"), "notices", ["department_id"], unique=False)
+    op.create_index(op.f("ix_notices_posted_at"), "notices", ["posted_at"], unique=False)
+    op.create_index(op.f("ix_notices_remove_at"), "notices", ["remove_at"], unique=False)
     op.create_table(
         "officer_area_streets",
         sa.Column("officer_area_id", sa.Uuid(), nullable=False),
@@ -521,4 +566,46 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_staff_sessions_staff_id"), "staff_sessions", ["staff_id"], unique=False
+    )
+    op.create_table(
+        "notice_attachments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("notice_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("document_id", sa.Uuid(), nullable=True),
+        sa.Column("source_url", sa.Text(), nullable=True),
+        sa.Column("next_fetch_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("fetch_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "document_id IS NOT NULL OR source_url IS NOT NULL",
+            name=op.f("ck_notice_attachments_has_content"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["document_id"], ["documents.id"], name=op.f("fk_notice_attachments_document_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["notice_id"],
+            ["notices.id"],
+            name=op.f("fk_notice_attachments_notice_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notice_attachments")),
+    )
+    op.create_index(
+        op.f("ix_notice_attachments_document_id"),
+        "notice_attachments",
+        ["document_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notice_attachments_next_fetch_at"),
+        "notice_attachments",
+        ["next_fetch_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notice_attachments_notice_id"), "notice_attachments", ["notice_id"], unique=False
     )

@@ -1,0 +1,19 @@
+from datetime import datetime
+
+from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tilia.core.models import DeviceEntity
+
+
+class Suggestion(DeviceEntity):
+    __tablename__ = "suggestions"
+    __table_args__ = (
+        UniqueConstraint("install_hash", "idempotency_key"),
+        Index(None, "created_at", "id"),
+    )
+
+    text: Mapped[str]
+    # Lower case, like every stored contact, so that a request for erasure finds it.
+    email: Mapped[str | None] = mapped_column(index=True)
+    handled_at: Mapped[datetime | None]
