@@ -6,6 +6,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tilia.core.models import Base, DeviceEntity, Entity, MediaReference, VersionedEntity
+from tilia.departments.models import Department
 
 
 class ReportCategory(StrEnum):
@@ -96,6 +97,8 @@ class Report(DeviceEntity):
     # Set on a merged duplicate. An original is never itself a duplicate.
     original_id: Mapped[UUID | None] = mapped_column(ForeignKey("reports.id"), index=True)
 
+    department: Mapped[Department | None] = relationship(lazy="raise")
+    original: Mapped["Report | None"] = relationship(remote_side="Report.id", lazy="raise")
     photos: Mapped[list[ReportPhoto]] = relationship(
         order_by=ReportPhoto.index, cascade="all, delete-orphan", lazy="raise", passive_deletes=True
     )

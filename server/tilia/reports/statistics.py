@@ -73,7 +73,7 @@ async def get_report_trend(session: AsyncSession, day_count: int = 30) -> Report
         .where(Report.created_at >= start, Report.original_id.is_(None))
         .group_by("day")
     )
-    received_counts = {day: count for day, count in received_rows}
+    received_counts = dict(received_rows.all())
 
     resolved_day = cast(func.timezone(time_zone.key, Report.closed_at), Date).label("day")
     hours = func.extract("epoch", Report.closed_at - Report.created_at) / SECONDS_PER_HOUR
