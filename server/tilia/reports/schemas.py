@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Annotated
 
 from fastapi import UploadFile
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from tilia.core.contact import Contact
 from tilia.core.schemas import ApiModel, Latitude, Longitude, ShortText, Text
@@ -25,6 +25,14 @@ class ReportWrite(ApiModel):
 
 class ReportUpload(ReportWrite):
     photos: list[UploadFile] = Field(default_factory=list)
+
+    @model_validator(mode="before")
+    @classmethod
+    def drop_empty_fields(cls, fields: object) -> object:
+        """A form has no null, so an empty string stands for an absent value."""
+        if not isinstance(fields, dict):
+            return fields
+        return {name: value for name, value in fields.items() if value != ""}
 
 
 class PublicStatusChange(ApiModel):

@@ -229,6 +229,22 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("subject", "name", name=op.f("pk_rate_limit_counters")),
     )
     op.create_table(
+        "reply_templates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reply_templates")),
+    )
+    op.create_table(
+        "report_counters",
+        sa.Column("year", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("report_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("year", name=op.f("pk_report_counters")),
+    )
+    op.create_table(
         "shared_places",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -555,6 +571,96 @@ def upgrade() -> None:
     op.create_index(op.f("ix_places_name_id"), "places", ["name", "id"], unique=False)
     op.create_index(op.f("ix_places_type_valid_to"), "places", ["type", "valid_to"], unique=False)
     op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "bench",
+                "lighting",
+                "waste",
+                "road",
+                "greenery",
+                "other",
+                name="reportcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("street", sa.Text(), nullable=True),
+        sa.Column("contact", sa.Text(), nullable=True),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "sent",
+                "accepted",
+                "in_progress",
+                "resolved",
+                "rejected",
+                name="reportstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("department_id", sa.Uuid(), nullable=True),
+        sa.Column("original_id", sa.Uuid(), nullable=True),
+        sa.Column("install_hash", sa.Text(), nullable=True),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(lat IS NULL) = (lng IS NULL)", name=op.f("ck_reports_complete_position")
+        ),
+        sa.ForeignKeyConstraint(
+            ["department_id"],
+            ["departments.id"],
+            name=op.f("fk_reports_department_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["original_id"], ["reports.id"], name=op.f("fk_reports_original_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+        sa.UniqueConstraint(
+            "install_hash", "idempotency_key", name=op.f("uq_reports_install_hash_idempotency_key")
+        ),
+        sa.UniqueConstraint("number", name=op.f("uq_reports_number")),
+    )
+    op.create_index(
+        op.f("ix_reports_category_status_lat"),
+        "reports",
+        ["category", "status", "lat"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_reports_closed_at"), "reports", ["closed_at"], unique=False)
+    op.create_index(op.f("ix_reports_contact"), "reports", ["contact"], unique=False)
+    op.create_index(op.f("ix_reports_created_at_id"), "reports", ["created_at", "id"], unique=False)
+    op.create_index(op.f("ix_reports_department_id"), "reports", ["department_id"], unique=False)
+    op.create_index(op.f("ix_reports_original_id"), "reports", ["original_id"], unique=False)
+    op.create_index(
+        op.f("ix_reports_search_text"),
+        "reports",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_reports_status_created_at_id"),
+        "reports",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "staff_sessions",
         sa.Column("token_hash", sa.Text(), nullable=False),
         sa.Column("staff_id", sa.Uuid(), nullable=False),
@@ -608,4 +714,66 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_notice_attachments_notice_id"), "notice_attachments", ["notice_id"], unique=False
+    )
+    op.create_table(
+        "report_followers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("report_id", sa.Uuid(), nullable=False),
+        sa.Column("install_hash", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["report_id"],
+            ["reports.id"],
+            name=op.f("fk_report_followers_report_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_report_followers")),
+        sa.UniqueConstraint(
+            "report_id", "install_hash", name=op.f("uq_report_followers_report_id_install_hash")
+        ),
+    )
+    op.create_index(
+        op.f("ix_report_followers_install_hash"), "report_followers", ["install_hash"], unique=False
+    )
+    op.create_table(
+        "report_photos",
+        sa.Column("report_id", sa.Uuid(), nullable=False),
+        sa.Column("index", sa.Integer(), nullable=False),
+        sa.Column("path", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["report_id"],
+            ["reports.id"],
+            name=op.f("fk_report_photos_report_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("report_id", "index", name=op.f("pk_report_photos")),
+    )
+    op.create_table(
+        "report_status_changes",
+        sa.Column("report_id", sa.Uuid(), nullable=False),
+        sa.Column("index", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "sent",
+                "accepted",
+                "in_progress",
+                "resolved",
+                "rejected",
+                name="reportstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["report_id"],
+            ["reports.id"],
+            name=op.f("fk_report_status_changes_report_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("report_id", "index", name=op.f("pk_report_status_changes")),
     )
