@@ -3,6 +3,7 @@ from collections.abc import Sequence
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tilia.cleaning.announcements import SlotSnapshot, announce_change
 from tilia.cleaning.models import CleaningSlot
 from tilia.cleaning.schemas import CleaningSlotWrite
 from tilia.core.entities import add_entity
@@ -40,17 +41,22 @@ async def assign_values(
 async def create_cleaning_slot(session: AsyncSession, values: CleaningSlotWrite) -> CleaningSlot:
     slot = CleaningSlot()
     await assign_values(session, slot, values)
-    return await add_entity(session, slot)
+    await add_entity(session, slot)
+    await announce_change(session, None, SlotSnapshot.from_slot(slot))
+    return slot
 
 
 async def update_cleaning_slot(
     session: AsyncSession, slot: CleaningSlot, values: CleaningSlotWrite
 ) -> CleaningSlot:
+    previous = SlotSnapshot.from_slot(slot)
     await assign_values(session, slot, values)
     await session.flush()
+    await announce_change(session, previous, SlotSnapshot.from_slot(slot))
     return slot
 
 
 async def delete_cleaning_slot(session: AsyncSession, slot: CleaningSlot) -> None:
     await session.delete(slot)
     await session.flush()
+    await announce_change(session, SlotSnapshot.from_slot(slot), None)

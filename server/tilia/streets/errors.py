@@ -11,6 +11,17 @@ class DuplicateStreetError(ProblemError):
     )
 
 
+class StreetInUseError(ProblemError):
+    status = 409
+    code = "street_in_use"
+    message = LocalizedText(
+        en="{name} is in use (upcoming cleaning dates: {slot_count},"
+        " police officer areas: {area_count}). Remove it from these first.",
+        cs="Ulice {name} se používá (nadcházející termíny čištění: {slot_count},"
+        " okrsky strážníků: {area_count}). Nejdříve ji z nich odeberte.",
+    )
+
+
 class UnknownStreetError(ProblemError):
     status = 422
     code = "unknown_street"

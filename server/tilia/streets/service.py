@@ -1,6 +1,6 @@
 from collections.abc import Iterable, Sequence
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.core.database import acquire_transaction_lock
@@ -22,10 +22,9 @@ async def list_streets(session: AsyncSession) -> Sequence[Street]:
     return (await session.scalars(select(Street).order_by(Street.name))).all()
 
 
-async def list_street_candidates(session: AsyncSession, names: Iterable[str]) -> Sequence[Street]:
+def select_candidates(names: Iterable[str]) -> Select[Street]:
     normalized_names = {normalize_street_name(name) for name in names}
-    statement = select(Street).where(Street.normalized_name.in_(normalized_names))
-    return (await session.scalars(statement)).all()
+    return select(Street).where(Street.normalized_name.in_(normalized_names))
 
 
 def has_same_spelling(street: Street, name: str) -> bool:
@@ -42,14 +41,16 @@ def match_street(candidates: Iterable[Street], name: str) -> Street | None:
 
 
 async def find_street_by_name(session: AsyncSession, name: str) -> Street | None:
-    return match_street(await list_street_candidates(session, [name]), name)
+    return match_street(await session.scalars(select_candidates([name])), name)
 
 
 async def resolve_street_names(
     session: AsyncSession, names: Sequence[str], *, field: str
 ) -> list[Street]:
     """Return the distinct streets of `names`, or raise a 422 for the request's `field`."""
-    candidates = await list_street_candidates(session, names)
+    # FOR KEY SHARE: a concurrent deletion must not invalidate the caller's foreign key.
+    statement = select_candidates(names).with_for_update(read=True, key_share=True)
+    candidates = (await session.scalars(statement)).all()
     streets = []
     for name in names:
         street = match_street(candidates, name)
@@ -86,7 +87,7 @@ async def find_nearest_street(session: AsyncSession, lat: float, lng: float) -> 
 
 async def check_unique_name(session: AsyncSession, name: str, street: Street | None = None) -> None:
     await acquire_transaction_lock(session, "street_names")
-    for candidate in await list_street_candidates(session, [name]):
+    for candidate in await session.scalars(select_candidates([name])):
         if candidate is not street and has_same_spelling(candidate, name):
             raise DuplicateStreetError(f"street {name!r} already exists", name=candidate.name)
 
