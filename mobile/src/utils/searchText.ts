@@ -1,0 +1,22 @@
+/** Removes the differences of case, diacritics and Unicode form. */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** Returns the normalized words of `text`. White space and punctuation separate them. */
+export function splitSearchWords(text: string): string[] {
+  return normalizeSearchText(text)
+    .split(/[\s!-/:-@[-`{-~\u00d7\u2010-\u2027]+/)
+    .filter(Boolean);
+}
+
+/** Tells whether `normalizedText` contains each of `words`, which come from splitSearchWords. */
+export function containsAllWords(normalizedText: string, words: readonly string[]): boolean {
+  for (const word of words) {
+    if (!normalizedText.includes(word)) return false;
+  }
+  return true;
+}
