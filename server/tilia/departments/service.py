@@ -6,14 +6,20 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.core.entities import add_entity, get_entity, update_entity
 from tilia.core.models import CZECH_COLLATION
-from tilia.departments.errors import UnknownDepartmentError
+from tilia.core.search import build_search_filter
+from tilia.departments.errors import DepartmentInUseError, UnknownDepartmentError
 from tilia.departments.models import Department
 from tilia.departments.schemas import DepartmentWrite
+from tilia.departments.usage import count_blocking_references
 
 
-async def list_departments(session: AsyncSession) -> Sequence[Department]:
-    statement = select(Department).order_by(Department.name.collate(CZECH_COLLATION))
-    return (await session.scalars(statement)).all()
+async def list_departments(session: AsyncSession, query: str | None = None) -> Sequence[Department]:
+    statement = select(Department).where(
+        build_search_filter(query, Department.name, Department.agenda)
+    )
+    return (
+        await session.scalars(statement.order_by(Department.name.collate(CZECH_COLLATION)))
+    ).all()
 
 
 async def get_department(session: AsyncSession, department_id: UUID) -> Department:
@@ -41,3 +47,12 @@ async def update_department(
     session: AsyncSession, department: Department, values: DepartmentWrite
 ) -> Department:
     return await update_entity(session, department, values)
+
+
+async def delete_department(session: AsyncSession, department_id: UUID) -> None:
+    # The row lock makes concurrent writers of new references finish first.
+    await session.get(Department, department_id, with_for_update=True)
+    department = await get_department(session, department_id)
+    if row_counts := await count_blocking_references(session, department_id):
+        raise DepartmentInUseError(row_counts)
+    await session.delete(department)

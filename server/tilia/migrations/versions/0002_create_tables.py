@@ -444,6 +444,27 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "counters",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("department_id", sa.Uuid(), nullable=False),
+        sa.Column("room", sa.Text(), nullable=False),
+        sa.Column("bring_text", sa.Text(), nullable=False),
+        sa.Column("slot_minutes", sa.Integer(), nullable=False),
+        sa.Column("horizon_days", sa.Integer(), nullable=False),
+        sa.Column("min_notice_minutes", sa.Integer(), nullable=False),
+        sa.Column("weekly_hours", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("is_bookable", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["department_id"], ["departments.id"], name=op.f("fk_counters_department_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_counters")),
+    )
+    op.create_index(op.f("ix_counters_department_id"), "counters", ["department_id"], unique=False)
+    op.create_table(
         "notices",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
@@ -673,6 +694,103 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_staff_sessions_staff_id"), "staff_sessions", ["staff_id"], unique=False
     )
+    op.create_table(
+        "appointments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("counter_id", sa.Uuid(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "booked",
+                "cancelled",
+                "done",
+                name="appointmentstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("contact", sa.Text(), nullable=False),
+        sa.Column("matter", sa.Text(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("en", "cs", name="language", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("cancellation_token", sa.Text(), nullable=True),
+        sa.Column("cancellation_reason", sa.Text(), nullable=True),
+        sa.Column("needs_call", sa.Boolean(), nullable=False),
+        sa.Column("calendar_sequence", sa.Integer(), nullable=False),
+        sa.Column("install_hash", sa.Text(), nullable=True),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        postgresql.ExcludeConstraint(
+            (sa.column("counter_id"), "="),
+            (sa.text("tstzrange(starts_at, ends_at)"), "&&"),
+            where=sa.text("status <> 'cancelled'"),
+            using="gist",
+            name="ex_appointments_overlap",
+        ),
+        sa.CheckConstraint("starts_at < ends_at", name=op.f("ck_appointments_positive_duration")),
+        sa.ForeignKeyConstraint(
+            ["counter_id"], ["counters.id"], name=op.f("fk_appointments_counter_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_appointments")),
+        sa.UniqueConstraint("cancellation_token", name=op.f("uq_appointments_cancellation_token")),
+        sa.UniqueConstraint("code", name=op.f("uq_appointments_code")),
+        sa.UniqueConstraint(
+            "install_hash",
+            "idempotency_key",
+            name=op.f("uq_appointments_install_hash_idempotency_key"),
+        ),
+    )
+    op.create_index(op.f("ix_appointments_contact"), "appointments", ["contact"], unique=False)
+    op.create_index(
+        op.f("ix_appointments_counter_id_starts_at"),
+        "appointments",
+        ["counter_id", "starts_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_appointments_needs_call"),
+        "appointments",
+        ["needs_call"],
+        unique=False,
+        postgresql_where=sa.text("needs_call"),
+    )
+    op.create_index(
+        op.f("ix_appointments_search_text"),
+        "appointments",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_appointments_starts_at_id"), "appointments", ["starts_at", "id"], unique=False
+    )
+    op.create_table(
+        "closures",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("counter_id", sa.Uuid(), nullable=True),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["counter_id"], ["counters.id"], name=op.f("fk_closures_counter_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_closures")),
+    )
+    op.create_index(op.f("ix_closures_ends_at"), "closures", ["ends_at"], unique=False)
     op.create_table(
         "notice_attachments",
         sa.Column("id", sa.Uuid(), nullable=False),

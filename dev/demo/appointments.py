@@ -1,0 +1,166 @@
+from datetime import date, timedelta
+from random import Random
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dev.demo.departments import get_department_id
+from dev.demo.district import DEMO_INSTALL_ID
+from tilia.appointments.admin_schemas import ClosureWrite, CounterWrite, OpeningPeriod
+from tilia.appointments.availability import load_schedule
+from tilia.appointments.counters import create_closure, create_counter
+from tilia.appointments.models import Appointment, AppointmentStatus, Counter
+from tilia.appointments.schedule import Interval, Schedule, build_day_interval, generate_slots
+from tilia.appointments.service import CODE_ALPHABET, CODE_LENGTH
+from tilia.core.install_id import hash_install_id
+from tilia.core.language import Language
+from tilia.core.search import normalize_search_text
+from tilia.district.service import get_current_date, get_time_zone
+
+MORNING, SHORT_AFTERNOON, LONG_AFTERNOON = (
+    ("08:00", "12:00"),
+    ("13:00", "15:00"),
+    ("13:00", "18:00"),
+)
+OFFICE_DAYS = {1: [MORNING, LONG_AFTERNOON], 3: [MORNING, LONG_AFTERNOON]}
+FULL_WEEK = OFFICE_DAYS | {
+    2: [MORNING, SHORT_AFTERNOON],
+    4: [MORNING, SHORT_AFTERNOON],
+    5: [MORNING],
+}
+
+# Name, department, room, slot length, hours, what to bring, typical matters.
+COUNTERS = (
+    ("ID cards and passports", "Citizen Services", "104", 20, FULL_WEEK,
+     "Your current ID card or birth certificate. We take the photo here.",
+     ("A new ID card", "A passport for my daughter", "Collecting a passport", "Lost ID card")),
+    ("Permanent residence", "Citizen Services", "106", 20, FULL_WEEK,
+     "Your ID card, and your lease or proof that you own the flat.",
+     ("Moving in from Brno", "Registering a newborn", "Change of address")),
+    ("Weddings and certificates", "Registry Office", "112", 30, FULL_WEEK,
+     "ID cards and birth certificates of both partners.",
+     ("A wedding in September", "A copy of a birth certificate")),
+    ("Parking permits", "Transport", "212", 15, OFFICE_DAYS,
+     "Your ID card and the vehicle's registration certificate.",
+     ("A resident's permit", "A new number plate", "Renewing a permit")),
+    ("Dog and local fees", "Finance", "118", 15, OFFICE_DAYS,
+     "Your ID card and the dog's vaccination card with its chip number.",
+     ("Registering a puppy", "A fee for a front garden")),
+    ("Trade licences", "Trade Licensing", "121", 30, FULL_WEEK,
+     "Your ID card and proof of qualification, if the trade needs one.",
+     ("Starting a trade", "Suspending a trade")),
+)  # fmt: skip
+NAMES = (
+    "Petr Dvořák", "Lucie Černá", "Martin Procházka", "Eva Kučerová", "Tomáš Veselý",
+    "Hana Horáková", "Jakub Němec", "Tereza Marková", "Pavel Pokorný", "Alena Králová",
+    "Ondřej Beneš", "Věra Fialová", "Minh Nguyen", "Olena Kovalenko", "David Sedláček",
+    "Marie Zemanová", "Filip Kolář", "Zuzana Urbanová", "Josef Kratochvíl", "Klára Bláhová",
+)  # fmt: skip
+# The booked share of a counter's slots, from its first open day on.
+OCCUPANCY_BY_DAY = (0.55, 0.45, 0.3, 0.2, 0.1)
+
+
+def build_appointment(random: Random, counter: Counter, slot: Interval, matter: str) -> Appointment:
+    name, code = random.choice(NAMES), "".join(random.choices(CODE_ALPHABET, k=CODE_LENGTH))
+    mailbox = normalize_search_text(name).replace(" ", ".") + str(random.randrange(100))
+    phone_number = f"+420200000{random.randrange(300, 1000)}"
+    return Appointment(
+        code=code,
+        counter=counter,
+        starts_at=slot.start,
+        ends_at=slot.end,
+        name=name,
+        contact=random.choice([f"{mailbox}@example.org", f"{mailbox}@example.com", phone_number]),
+        matter=matter,
+        language=Language.EN,
+        search_text=normalize_search_text(f"{code} {name}"),
+    )
+
+
+def list_slots_by_day(schedule: Schedule, first_day: date) -> list[list[Interval]]:
+    """Return the open slots of the next open days, past ones included."""
+    days = [first_day + timedelta(days=offset) for offset in range(28)]
+    slots_by_day = [
+        generate_slots(schedule.weekly_hours, schedule.slot_minutes, day, schedule.time_zone)
+        for day in days
+    ]
+    open_slots_by_day = [list(filter(schedule.is_slot_open, slots)) for slots in slots_by_day]
+    return [slots for slots in open_slots_by_day if slots]
+
+
+def build_bookings(
+    random: Random, counter: Counter, schedule: Schedule, matters: tuple[str, ...]
+) -> list[Appointment]:
+    slots_by_day = list_slots_by_day(schedule, schedule.first_day)
+    appointments = [
+        build_appointment(random, counter, slot, random.choice(matters))
+        for slots, occupancy in zip(slots_by_day, OCCUPANCY_BY_DAY, strict=False)
+        for slot in sorted(random.sample(slots, round(occupancy * len(slots))))
+    ]
+    for appointment in appointments:
+        if appointment.ends_at < schedule.now:
+            appointment.status = AppointmentStatus.DONE
+    return appointments
+
+
+def assign_to_demo_device(appointment: Appointment) -> Appointment:
+    appointment.install_hash = hash_install_id(DEMO_INSTALL_ID)
+    appointment.name, appointment.contact = "Jana Nováková", "jana.novakova@example.org"
+    appointment.search_text = normalize_search_text(f"{appointment.code} {appointment.name}")
+    return appointment
+
+
+def add_to_call_list(appointment: Appointment, phone_number: str) -> None:
+    appointment.status = AppointmentStatus.CANCELLED
+    appointment.cancellation_reason = "The clerk is away that day."
+    appointment.contact = phone_number
+    appointment.needs_call = True
+
+
+async def add_past_visit(
+    session: AsyncSession, random: Random, template: Appointment, age_days: int
+) -> None:
+    schedule = await load_schedule(session, template.counter)
+    slots = list_slots_by_day(schedule, schedule.first_day - timedelta(days=age_days))[0]
+    visit = build_appointment(random, template.counter, random.choice(slots), template.matter)
+    visit.status = AppointmentStatus.DONE
+    session.add(assign_to_demo_device(visit))
+
+
+async def seed_training_closure(session: AsyncSession) -> None:
+    today = await get_current_date(session)
+    next_week_friday = today + timedelta(days=12 - today.isoweekday())
+    starts_at, ends_at = build_day_interval(next_week_friday, await get_time_zone(session))
+    await create_closure(
+        session, ClosureWrite(starts_at=starts_at, ends_at=ends_at, reason="Staff training")
+    )
+
+
+async def seed_appointments(session: AsyncSession) -> None:
+    """Insert bookings directly: the service refuses past slots and would mail each resident."""
+    random = Random(5)
+    await seed_training_closure(session)
+    bookings_by_counter_name = {}
+    for name, department, room, minutes, hours, bring_text, matters in COUNTERS:
+        values = CounterWrite(
+            name=name,
+            department_id=await get_department_id(session, department),
+            room=room,
+            slot_minutes=minutes,
+            bring_text=bring_text,
+            weekly_hours=[
+                OpeningPeriod(weekday=weekday, opens_at=opens_at, closes_at=closes_at)
+                for weekday, periods in hours.items()
+                for opens_at, closes_at in periods
+            ],
+        )
+        counter = await create_counter(session, values)
+        schedule = await load_schedule(session, counter)
+        appointments = build_bookings(random, counter, schedule, matters)
+        session.add_all(appointments)
+        bookings_by_counter_name[name] = appointments
+    assign_to_demo_device(bookings_by_counter_name["ID cards and passports"][-8])
+    add_to_call_list(bookings_by_counter_name["Permanent residence"][-1], "+420200000201")
+    add_to_call_list(bookings_by_counter_name["Trade licences"][-1], "+420200000202")
+    await add_past_visit(session, random, bookings_by_counter_name["Parking permits"][0], 30)
+    await add_past_visit(session, random, bookings_by_counter_name["Dog and local fees"][0], 90)
+    await session.flush()
