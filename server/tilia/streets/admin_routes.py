@@ -23,6 +23,11 @@ async def list_admin_streets(
     return Page[AdminStreetRead].from_rows(streets, next_cursor)
 
 
+@router.get("/names")
+async def list_street_names(session: DatabaseSession) -> Page[str]:
+    return Page[str].from_rows(await admin_service.list_street_names(session))
+
+
 @router.post("", status_code=201)
 async def create_street(values: StreetWrite, session: DatabaseSession) -> AdminStreetRead:
     return AdminStreetRead.model_validate(await service.create_street(session, values))

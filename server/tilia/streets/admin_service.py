@@ -19,6 +19,10 @@ async def list_streets(
     return await fetch_page(session, statement, page, [Street.name], descending=False)
 
 
+async def list_street_names(session: AsyncSession) -> Sequence[str]:
+    return (await session.scalars(select(Street.name).order_by(Street.name))).all()
+
+
 async def delete_street(session: AsyncSession, street: Street) -> None:
     """Delete `street` with its past cleaning slots, unless something current refers to it."""
     # The row lock makes concurrent writers of new references finish first.
