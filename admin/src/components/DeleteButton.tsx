@@ -1,0 +1,40 @@
+import { Button, Text } from '@mantine/core';
+import { useDisclosure, useFocusReturn } from '@mantine/hooks';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IoTrashOutline } from 'react-icons/io5';
+
+import { ConfirmDialog } from './ConfirmDialog';
+import { showSuccess } from './toasts';
+
+type Props = { name: string; onDelete: () => Promise<unknown> };
+
+export function DeleteButton({ name, onDelete }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, { open, close }] = useDisclosure();
+  useFocusReturn({ opened: isOpen });
+
+  return (
+    <>
+      <Button
+        variant="light"
+        color="red"
+        leftSection={<IoTrashOutline aria-hidden />}
+        onClick={open}
+      >
+        {t('actions.delete')}
+      </Button>
+      {isOpen && (
+        <ConfirmDialog
+          title={t('deletion.title', { name })}
+          confirmLabel={t('actions.delete')}
+          isDestructive
+          onConfirm={() => onDelete().then(() => showSuccess(t('deleted')))}
+          onClose={close}
+        >
+          <Text>{t('deletion.text')}</Text>
+        </ConfirmDialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+.root {
+  border: 0;
+  border-radius: var(--mantine-radius-md);
+  background: var(--card-inset);
+
+  &:focus-within {
+    box-shadow: 0 0 0 2px var(--primary);
+  }
+}
+
+.toolbar {
+  gap: var(--mantine-spacing-xs);
+  padding: var(--mantine-spacing-xs) 0.9375rem;
+  border-color: var(--divider);
+  background: transparent;
+}
+
+.content {
+  background: transparent;
+
+  & :global(.ProseMirror) {
+    min-height: 14rem;
+  }
+}
