@@ -73,6 +73,7 @@ class NoticeAttachmentRead(ApiModel):
     name: str
     url: MediaUrl
     source_url: str | None
+    document_id: UUID | None
     document: DocumentRead | None
 
 
@@ -88,5 +89,5 @@ class NoticeRead(ApiModel):
     attachments: list[NoticeAttachmentRead]
 
 
-class NoticeAdminRead(NoticeRead, PublishableRead):
+class AdminNoticeRead(NoticeRead, PublishableRead):
     pass

@@ -6,6 +6,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.core.clock import get_current_time
 from tilia.core.entities import add_entity, get_entity
+from tilia.core.pagination import PageRequest, fetch_page
+from tilia.core.publishing import PublishingStatus, build_publishing_filter
+from tilia.core.search import build_search_filter
 from tilia.departments.service import check_department_exists
 from tilia.documents.service import get_referenced_document
 from tilia.notices.models import Notice, NoticeAttachment
@@ -23,6 +26,16 @@ async def list_visible_notices(session: AsyncSession) -> Sequence[Notice]:
 
 async def get_visible_notice(session: AsyncSession, notice_id: UUID) -> Notice:
     return await get_entity(session, Notice, notice_id, Notice.build_published_filter())
+
+
+async def list_all_notices(
+    session: AsyncSession, page: PageRequest, query: str | None, status: PublishingStatus | None
+) -> tuple[Sequence[Notice], str | None]:
+    statement = select(Notice).where(
+        build_publishing_filter(Notice, status),
+        build_search_filter(query, Notice.title, Notice.reference_number),
+    )
+    return await fetch_page(session, statement, page, [Notice.posted_at, Notice.id])
 
 
 async def build_attachments(

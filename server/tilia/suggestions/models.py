@@ -1,9 +1,14 @@
-from datetime import datetime
+from enum import StrEnum
 
 from sqlalchemy import Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tilia.core.models import DeviceEntity
+
+
+class SuggestionStatus(StrEnum):
+    NEW = "new"
+    HANDLED = "handled"
 
 
 class Suggestion(DeviceEntity):
@@ -16,4 +21,4 @@ class Suggestion(DeviceEntity):
     text: Mapped[str]
     # Lower case, like every stored contact, so that a request for erasure finds it.
     email: Mapped[str | None] = mapped_column(index=True)
-    handled_at: Mapped[datetime | None]
+    status: Mapped[SuggestionStatus] = mapped_column(default=SuggestionStatus.NEW)

@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field
 
 from tilia.core.schemas import ApiModel, EmailAddress, Text
+from tilia.suggestions.models import SuggestionStatus
 
 
 class SuggestionWrite(ApiModel):
@@ -19,9 +20,9 @@ class SuggestionRead(ApiModel):
     created_at: datetime
 
 
-class SuggestionAdminRead(SuggestionRead):
-    handled_at: datetime | None
+class AdminSuggestionRead(SuggestionRead):
+    status: SuggestionStatus
 
 
 class SuggestionStatusWrite(ApiModel):
-    is_handled: bool
+    status: SuggestionStatus

@@ -4,7 +4,6 @@ from datetime import timedelta
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tilia.core.clock import get_current_time
 from tilia.core.entities import add_entity
 from tilia.core.install_id import find_repeated_request
 from tilia.core.language import LocalizedText
@@ -14,7 +13,7 @@ from tilia.core.search import build_search_filter
 from tilia.district.service import get_district
 from tilia.mail.service import enqueue_mail
 from tilia.suggestions.errors import SuggestionLimitError
-from tilia.suggestions.models import Suggestion
+from tilia.suggestions.models import Suggestion, SuggestionStatus
 from tilia.suggestions.schemas import SuggestionWrite
 
 DEVICE_LIMIT = RateLimit("suggestions", 10, timedelta(days=1), SuggestionLimitError)
@@ -62,18 +61,18 @@ async def create_suggestion(
 
 
 async def list_suggestions(
-    session: AsyncSession, page: PageRequest, query: str | None, is_handled: bool | None
+    session: AsyncSession, page: PageRequest, query: str | None, status: SuggestionStatus | None
 ) -> tuple[Sequence[Suggestion], str | None]:
     statement = select(Suggestion).where(
         build_search_filter(query, Suggestion.text, Suggestion.email)
     )
-    if is_handled is not None:
-        statement = statement.where(Suggestion.handled_at.is_not(None) == is_handled)
+    if status:
+        statement = statement.where(Suggestion.status == status)
     return await fetch_page(session, statement, page, [Suggestion.created_at, Suggestion.id])
 
 
-async def set_suggestion_handled(
-    session: AsyncSession, suggestion: Suggestion, is_handled: bool
+async def set_suggestion_status(
+    session: AsyncSession, suggestion: Suggestion, status: SuggestionStatus
 ) -> None:
-    suggestion.handled_at = get_current_time() if is_handled else None
+    suggestion.status = status
     await session.flush()
