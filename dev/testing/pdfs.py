@@ -11,5 +11,5 @@ def build_pdf(page_texts: Sequence[str], password: str | None = None) -> bytes:
         pdf.set_encryption(owner_password=password, user_password=password)
     for text in page_texts:
         pdf.add_page()
-        pdf.cell(text=text)
+        pdf.text(20, 30, text)
     return bytes(pdf.output())

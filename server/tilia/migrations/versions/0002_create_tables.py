@@ -343,7 +343,11 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("text", sa.Text(), nullable=False),
         sa.Column("email", sa.Text(), nullable=True),
-        sa.Column("handled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("new", "handled", name="suggestionstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
         sa.Column("install_hash", sa.Text(), nullable=True),
         sa.Column("idempotency_key", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -464,6 +468,68 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_counters")),
     )
     op.create_index(op.f("ix_counters_department_id"), "counters", ["department_id"], unique=False)
+    op.create_table(
+        "life_situations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("category", sa.Text(collation="cs-CZ-x-icu"), nullable=False),
+        sa.Column("title", sa.Text(collation="cs-CZ-x-icu"), nullable=False),
+        sa.Column(
+            "icon",
+            sa.Enum(
+                "identity",
+                "housing",
+                "family",
+                "transport",
+                "animals",
+                "care",
+                "business",
+                "environment",
+                "other",
+                name="situationicon",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("summary", sa.Text(), nullable=True),
+        sa.Column("steps", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("documents", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("fees_text", sa.Text(), nullable=True),
+        sa.Column("department_id", sa.Uuid(), nullable=True),
+        sa.Column("is_draft", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["department_id"], ["departments.id"], name=op.f("fk_life_situations_department_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_life_situations")),
+    )
+    op.create_index(
+        op.f("ix_life_situations_department_id"), "life_situations", ["department_id"], unique=False
+    )
+    op.create_table(
+        "magazine_issues",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("year", sa.Integer(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=True),
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("cover_url", sa.Text(), nullable=False),
+        sa.Column("is_draft", sa.Boolean(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["document_id"], ["documents.id"], name=op.f("fk_magazine_issues_document_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_magazine_issues")),
+        sa.UniqueConstraint("year", "number", name=op.f("uq_magazine_issues_year_number")),
+    )
+    op.create_index(
+        op.f("ix_magazine_issues_document_id"), "magazine_issues", ["document_id"], unique=False
+    )
     op.create_table(
         "notices",
         sa.Column("id", sa.Uuid(), nullable=False),
