@@ -71,3 +71,20 @@ async def test_update_alert_returns_409_for_stale_version(create_staff_client, c
     response = await editor.put(url, json={**values, "title": "Second edit"})
 
     assert get_problem(response) == (409, "edit_conflict")
+
+
+async def test_create_alert_stores_street_list_spelling(create_alert, create_street):
+    await create_street(name="Bělohorská")
+
+    alert = await create_alert(streets=["belohorska"])
+
+    assert alert.streets == ["Bělohorská"]
+
+
+async def test_create_alert_rejects_unknown_street(create_staff_client):
+    editor = await create_staff_client("editor")
+    values = {"title": "Gas leak", "body": "Close windows.", "validTo": shift_now(1).isoformat()}
+
+    response = await editor.post("/api/v1/admin/alerts", json={**values, "streets": ["Atlantis"]})
+
+    assert (response.status_code, list(response.json()["errors"])) == (422, ["streets"])

@@ -11,6 +11,7 @@ from tilia.core.entities import add_entity, get_entity, update_entity
 from tilia.core.pagination import PageRequest, fetch_page
 from tilia.core.publishing import PublishingStatus, build_publishing_filter
 from tilia.core.search import build_search_filter
+from tilia.streets.service import resolve_street_names
 
 SEVERITY_ORDER = (AlertSeverity.CRITICAL, AlertSeverity.WARNING, AlertSeverity.INFO)
 
@@ -46,11 +47,18 @@ async def list_all_alerts(
     )
 
 
+async def resolve_alert_streets(session: AsyncSession, values: AlertWrite) -> AlertWrite:
+    """Use the street list's spelling, and refuse an unknown name: it would reach no device."""
+    streets = await resolve_street_names(session, values.streets, field="streets")
+    return values.model_copy(update={"streets": [street.name for street in streets]})
+
+
 async def create_alert(session: AsyncSession, values: AlertWrite) -> EmergencyAlert:
+    values = await resolve_alert_streets(session, values)
     return await add_entity(session, EmergencyAlert(**values.model_dump()))
 
 
 async def update_alert(
     session: AsyncSession, alert: EmergencyAlert, values: AlertWrite
 ) -> EmergencyAlert:
-    return await update_entity(session, alert, values)
+    return await update_entity(session, alert, await resolve_alert_streets(session, values))

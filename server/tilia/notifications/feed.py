@@ -6,7 +6,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.core.clock import get_current_time
 from tilia.core.language import Language
-from tilia.core.search import normalize_search_text
 from tilia.notifications.models import Notification, Subscription, Topic
 from tilia.notifications.schemas import (
     NotificationFeed,
@@ -14,6 +13,7 @@ from tilia.notifications.schemas import (
     SubscriptionRead,
     SubscriptionWrite,
 )
+from tilia.streets.names import normalize_street_name
 
 PAGE_SIZE = 100
 DEFAULT_SUBSCRIPTION = SubscriptionRead(topics=list(Topic), street=None)
@@ -40,7 +40,7 @@ def build_subscription_filter(subscription: SubscriptionRead) -> ColumnElement[b
         return false()
     if subscription.street:
         matches_street = Notification.street_keys.contains(
-            [normalize_search_text(subscription.street)]
+            [normalize_street_name(subscription.street)]
         )
     else:
         matches_street = Notification.topic == Topic.EMERGENCIES

@@ -10,8 +10,8 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from tilia.core.language import LocalizedText
-from tilia.core.search import normalize_search_text
 from tilia.notifications.models import Notification, Topic
+from tilia.streets.names import normalize_street_name
 
 NOTIFICATION_CHANNEL = "notification_added"
 MAX_BODY_LENGTH = 500
@@ -38,7 +38,7 @@ class Message:
 
     def build_column_values(self) -> ColumnValues:
         title, body = localize_text(self.title), localize_text(self.body)
-        street_keys = sorted({normalize_search_text(street) for street in self.streets or ()})
+        street_keys = sorted({normalize_street_name(street) for street in self.streets or ()})
         return {
             "topic": self.topic,
             "street_keys": street_keys or None,
