@@ -10,8 +10,8 @@ from tilia.core.rate_limit import RateLimitCounter
 from tilia.installs.scope import RecordScope
 from tilia.mail.models import OutboxMail
 from tilia.notifications.models import Notification, Subscription
-from tilia.reports.models import Report, ReportFollower
-from tilia.reports.privacy import anonymize_reports
+from tilia.reports.models import Report
+from tilia.reports.privacy import anonymize_reports, erase_device_reports
 from tilia.shared_places.service import delete_shared_place, list_own_shared_places
 from tilia.suggestions.models import Suggestion
 
@@ -47,9 +47,10 @@ async def erase_install(session: AsyncSession, install_hash: str) -> None:
     await lock_device(session, install_hash)
     scope = RecordScope.from_install_hash(install_hash)
     await erase_records(session, scope, await list_contacts(session, scope))
+    await erase_device_reports(session, install_hash)
     for shared_place in await list_own_shared_places(session, install_hash):
         await delete_shared_place(session, shared_place)
     # Notifications go last: the statements above wait for staff edits, which can add one.
-    for model in (ReportFollower, Subscription, Notification):
+    for model in (Subscription, Notification):
         await session.execute(delete(model).where(model.install_hash == install_hash))
     await session.execute(delete(RateLimitCounter).where(RateLimitCounter.subject == install_hash))

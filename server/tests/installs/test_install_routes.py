@@ -1,0 +1,110 @@
+import pytest
+
+from tests.support import call_service, get_problem
+from tilia.core.settings import get_settings
+from tilia.district.schemas import DistrictWrite
+from tilia.district.service import update_district
+
+INSTALL_URL = "/api/v1/installs/me"
+NAME = "Zdeněk Křížek"
+NORMALIZED_NAME = "zdenek krizek"
+CONTACT = "zdenek@example.org"
+RECORD_KINDS = (
+    "appointments",
+    "reports",
+    "followedReportIds",
+    "sharedPlaces",
+    "suggestions",
+    "messages",
+)
+
+
+@pytest.fixture
+async def resident(create_resident):
+    await call_service(update_district, DistrictWrite(office_email="office@example.org"))
+    return await create_resident(NAME, CONTACT)
+
+
+async def count_records(client):
+    records = (await client.get(INSTALL_URL)).json()
+    return {kind: len(records[kind]) for kind in RECORD_KINDS}
+
+
+async def test_export_lists_every_kind_of_record(resident):
+    assert await count_records(resident) == dict.fromkeys(RECORD_KINDS, 1)
+
+
+async def test_export_omits_records_of_other_devices(resident, client):
+    assert await count_records(client) == dict.fromkeys(RECORD_KINDS, 0)
+
+
+async def test_export_omits_install_hash(resident):
+    response = await resident.get(INSTALL_URL)
+
+    assert resident.install_hash not in response.text
+
+
+async def test_erase_leaves_no_name_contact_or_install_hash_in_any_table(
+    resident, create_staff_client, find_tables_containing
+):
+    administrator = await create_staff_client("administrator")
+    records = (await resident.get(INSTALL_URL)).json()
+    for path, body in (
+        (f"appointments/{records['appointments'][0]['id']}/cancel", {"reason": "Staff illness"}),
+        (f"shared-places/{records['sharedPlaces'][0]['id']}/approve", None),
+    ):
+        (await administrator.post(f"/api/v1/admin/{path}", json=body)).raise_for_status()
+    personal_values = (NAME, NORMALIZED_NAME, CONTACT, resident.install_hash)
+    tables_before = await find_tables_containing(*personal_values)
+
+    response = await resident.delete(INSTALL_URL)
+
+    assert response.status_code == 204
+    assert tables_before >= {"appointments", "outbox_mails", "notifications", "subscriptions"}
+    assert await find_tables_containing(*personal_values) == set()
+
+
+async def test_erase_frees_slot_of_upcoming_booking(resident, client, post_booking):
+    await resident.delete(INSTALL_URL)
+
+    response = await post_booking(client)
+
+    assert response.status_code == 201
+
+
+async def test_erase_keeps_report_for_the_office(resident, create_staff_client):
+    clerk = await create_staff_client("clerk")
+    report_id = (await resident.get(INSTALL_URL)).json()["reports"][0]["id"]
+
+    await resident.delete(INSTALL_URL)
+
+    report = (await clerk.get(f"/api/v1/admin/reports/{report_id}")).json()
+    assert (report["status"], report["contact"]) == ("accepted", None)
+
+
+async def test_erase_deletes_photo_of_shared_place(resident):
+    await resident.delete(INSTALL_URL)
+
+    assert list(get_settings().media_directory.glob("*/*")) == []
+
+
+async def test_erase_keeps_records_of_other_devices(resident, create_resident):
+    neighbour = await create_resident("Eva Bílá", "eva@example.org", "2027-06-15T10:00+02:00")
+
+    await resident.delete(INSTALL_URL)
+
+    assert await count_records(neighbour) == dict.fromkeys(RECORD_KINDS, 1)
+
+
+async def test_erase_of_unknown_device_returns_204(client):
+    response = await client.delete(INSTALL_URL)
+
+    assert response.status_code == 204
+
+
+async def test_erase_requires_install_id(client):
+    del client.headers["X-Install-Id"]
+
+    response = await client.delete(INSTALL_URL)
+
+    assert get_problem(response) == (401, "install_id_missing")
