@@ -131,3 +131,10 @@ async def test_repeated_approval_notifies_author_once(
     [notification] = await list_logged_notifications()
 
     assert (notification.path, notification.body_en) == ("my-places", "Old well")
+
+
+async def test_pending_count_excludes_decided_places(client, editor, shared_place, share_place):
+    await share_place(client)
+    await post_rejection(editor, shared_place)
+
+    assert (await editor.get(f"{ADMIN_PATH}/pending-count")).json() == 1

@@ -25,6 +25,11 @@ async def list_admin_shared_places(
     return Page[SharedPlaceRead].from_rows(shared_places, next_cursor)
 
 
+@router.get("/pending-count")
+async def count_pending_shared_places(session: DatabaseSession) -> int:
+    return await moderation.count_pending_shared_places(session)
+
+
 @router.get("/{id}")
 async def get_admin_shared_place(id: UUID, session: DatabaseSession) -> SharedPlaceRead:
     return SharedPlaceRead.model_validate(await get_entity(session, SharedPlace, id))

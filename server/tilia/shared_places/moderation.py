@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.core.errors import NotFoundError
@@ -41,6 +41,11 @@ async def list_shared_places(
         [SharedPlace.created_at, SharedPlace.id],
         descending=status is not SharedPlaceStatus.PENDING,
     )
+
+
+async def count_pending_shared_places(session: AsyncSession) -> int:
+    statement = select(func.count()).where(SharedPlace.status == SharedPlaceStatus.PENDING)
+    return (await session.scalars(statement)).one()
 
 
 async def lock_shared_place(session: AsyncSession, shared_place_id: UUID) -> SharedPlace:

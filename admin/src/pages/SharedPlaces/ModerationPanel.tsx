@@ -1,0 +1,112 @@
+import {
+  Alert,
+  Button,
+  CloseButton,
+  Group,
+  Image,
+  Stack,
+  Text,
+  Textarea,
+  Title,
+} from '@mantine/core';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IoStar } from 'react-icons/io5';
+
+import { rejectSharedPlace, type SharedPlaceRead } from '../../api/generated';
+import {
+  approveSharedPlaceMutation,
+  getAdminSharedPlaceOptions,
+} from '../../api/generated/@tanstack/react-query.gen';
+import { zSharedPlaceRejection } from '../../api/generated/zod.gen';
+import { DistrictMap } from '../../components/DistrictMap/DistrictMap';
+import { FormDialog } from '../../components/form/FormDialog';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { showSuccess } from '../../components/toasts';
+import { SharedPlaceBadge } from './SharedPlaceBadge';
+
+function DecisionButtons({ place }: { place: SharedPlaceRead }): ReactElement {
+  const { t } = useTranslation('sharedPlaces');
+  const [isRejecting, setIsRejecting] = useState(false);
+  const approval = useMutation({
+    ...approveSharedPlaceMutation(),
+    onSuccess: () => showSuccess(t('approved')),
+  });
+  const path = { id: place.id };
+
+  return (
+    <Stack gap="xs">
+      {place.status !== 'approved' && (
+        <Button size="md" loading={approval.isPending} onClick={() => approval.mutate({ path })}>
+          {t('approve')}
+        </Button>
+      )}
+      {place.status !== 'rejected' && (
+        <Button size="md" variant="light" color="red" onClick={() => setIsRejecting(true)}>
+          {t(place.status === 'approved' ? 'withdraw' : 'reject')}
+        </Button>
+      )}
+      {isRejecting && (
+        <FormDialog
+          title={t('rejectTitle', { name: place.name })}
+          schema={zSharedPlaceRejection}
+          initialValues={{ reason: '' }}
+          onSubmit={(body) => rejectSharedPlace({ path, body })}
+          submitLabel={t('rejectAndNotify')}
+          successMessage={t('rejected')}
+          onClose={() => setIsRejecting(false)}
+        >
+          {(form) => (
+            <Textarea
+              data-autofocus
+              label={t('reason')}
+              description={t('reasonHint')}
+              {...form.getInputProps('reason')}
+            />
+          )}
+        </FormDialog>
+      )}
+    </Stack>
+  );
+}
+
+type Props = { sharedPlaceId: string; onClose: () => void };
+
+export function ModerationPanel({ sharedPlaceId, onClose }: Props): ReactElement {
+  const { t } = useTranslation('sharedPlaces');
+  const placeQuery = useQuery(getAdminSharedPlaceOptions({ path: { id: sharedPlaceId } }));
+
+  return (
+    <QueryBoundary query={placeQuery}>
+      {(place) => (
+        <Stack gap="sm">
+          <Group gap="xs" wrap="nowrap" align="flex-start">
+            <Title order={2} flex={1} miw={0}>
+              {place.name}
+            </Title>
+            <SharedPlaceBadge status={place.status} />
+            <CloseButton aria-label={t('close')} onClick={onClose} />
+          </Group>
+          {place.photoUrl && <Image src={place.photoUrl} alt={t('photo')} radius="lg" />}
+          <Text style={{ whiteSpace: 'pre-line' }}>{place.description}</Text>
+          <DistrictMap
+            label={t('map')}
+            height={190}
+            pins={[{ ...place, label: place.name, icon: IoStar, tone: 'violet' }]}
+            selectedPinId={place.id}
+          />
+          <Text size="sm" c="dimmed">
+            {[place.address, place.isApproximate && t('approximate')].filter(Boolean).join(' · ')}
+          </Text>
+          {place.rejectionReason && (
+            <Alert color="red" role="note" title={t('reason')}>
+              {place.rejectionReason}
+            </Alert>
+          )}
+          <DecisionButtons place={place} />
+        </Stack>
+      )}
+    </QueryBoundary>
+  );
+}
