@@ -1,0 +1,1 @@
+export { createFakeDownloads as createPreviewDownloads } from '../standIns/downloads';

@@ -1,0 +1,1 @@
+export { createFakeFiles as createPreviewFiles } from '../standIns/files';

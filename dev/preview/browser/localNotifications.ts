@@ -1,0 +1,1 @@
+export { createFakeLocalNotifications as createPreviewLocalNotifications } from '../standIns/localNotifications';

@@ -1,0 +1,1 @@
+export { createFakeMap as createPreviewMap } from '../standIns/map';

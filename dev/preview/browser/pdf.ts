@@ -1,0 +1,1 @@
+export { createFakePdf as createPreviewPdf } from '../standIns/pdf';

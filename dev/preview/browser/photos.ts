@@ -1,0 +1,1 @@
+export { createFakePhotos as createPreviewPhotos } from '../standIns/photos';

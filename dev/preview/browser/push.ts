@@ -1,0 +1,1 @@
+export { createFakePush as createPreviewPush } from '../standIns/push';

@@ -1,0 +1,5 @@
+import type { DownloadsAdapter } from '../../../mobile/src/platform/downloads';
+
+export function createFakeDownloads(): DownloadsAdapter {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PdfAdapter } from '../../../mobile/src/platform/pdf';
+
+export function createFakePdf(): PdfAdapter {
+  return {};
+}

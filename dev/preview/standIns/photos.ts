@@ -1,0 +1,5 @@
+import type { PhotosAdapter } from '../../../mobile/src/platform/photos';
+
+export function createFakePhotos(): PhotosAdapter {
+  return {};
+}

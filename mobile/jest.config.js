@@ -1,0 +1,48 @@
+// Without this, jest-expo replaces `fetch` with a stub, and tests could not call the server.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+// A zone far from the district's shows any time that is formatted in the device's zone.
+process.env.TZ = 'America/Los_Angeles';
+
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@gorhom',
+  '@native-html',
+  '@jsamr',
+  'react-freeze',
+  '@tanstack',
+  '@formatjs',
+  'supercluster',
+  'kdbush',
+  'stringify-entities',
+  'character-entities',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/tests'],
+    testMatch: ['**/*.test.ts?(x)'],
+    resolver: '<rootDir>/tests/support/resolver.js',
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
+      '/node_modules/react-native-reanimated/plugin/',
+    ],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/tests/support/mockNativeModules.js',
+    ],
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1500MB',
+};

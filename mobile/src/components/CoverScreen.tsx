@@ -1,0 +1,91 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, MIN_TARGET_SIZE, RADIUS, SPACING, useTheme } from '../theme';
+import { BackButton } from './BackButton';
+import { useContentBottomPadding } from './Screen';
+import { ScreenFooter } from './ScreenFooter';
+
+const COVER_HEIGHT = 236;
+const COMPACT_COVER_HEIGHT = 140;
+
+type CoverScreenProps = {
+  /** A `CoverImage` with `style={StyleSheet.absoluteFill}`. */
+  cover: ReactNode;
+  actions?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+/** A detail screen under a full-bleed picture. The content has its own `ScreenTitle`. */
+export function CoverScreen({ cover, actions, footer, children }: CoverScreenProps): ReactElement {
+  const { isLargeText } = useTheme();
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const bottomPadding = useContentBottomPadding();
+  const [isCoverVisible, setIsCoverVisible] = useState(true);
+  const coverHeight = isLargeText ? COMPACT_COVER_HEIGHT : COVER_HEIGHT;
+  const coverScrollLimit = coverHeight - RADIUS.sheet - MIN_TARGET_SIZE - SPACING.lg;
+
+  return (
+    <View style={styles.screen}>
+      {isFocused && isCoverVisible && <StatusBar style="light" />}
+      <View
+        style={[
+          styles.controls,
+          { paddingTop: top + SPACING.sm },
+          !isCoverVisible && styles.opaqueControls,
+        ]}
+      >
+        <BackButton />
+        {actions}
+      </View>
+      <ScrollView
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) =>
+          setIsCoverVisible(nativeEvent.contentOffset.y < coverScrollLimit)
+        }
+      >
+        <View style={{ height: coverHeight + top }}>
+          {cover}
+          <View style={[styles.statusBarScrim, { height: top }]} />
+        </View>
+        <View style={[styles.content, { paddingBottom: footer ? SPACING.lg : bottomPadding }]}>
+          {children}
+        </View>
+      </ScrollView>
+      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  controls: {
+    position: 'absolute',
+    zIndex: 1,
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  opaqueControls: { backgroundColor: colors.background },
+  // Keeps the light status bar readable over a bright photo.
+  statusBarScrim: { backgroundColor: 'rgba(0, 0, 0, 0.2)' },
+  content: {
+    gap: SPACING.md,
+    marginTop: -RADIUS.sheet,
+    paddingTop: SPACING.lg + SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.background,
+  },
+}));

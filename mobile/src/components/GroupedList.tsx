@@ -1,0 +1,143 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import { createStyles, RADIUS, SPACING, useTheme } from '../theme';
+import { useRefreshControl } from './hooks/useRefreshControl';
+import { useContentBottomPadding } from './Screen';
+import { SectionHeader } from './SectionHeader';
+
+export type ListSection<Item> = { title?: string; items: readonly Item[] };
+
+type ListEntry<Item> =
+  | { type: 'header'; key: string; title: string }
+  | { type: 'row'; key: string; item: Item; isFirst: boolean; isLast: boolean };
+
+type Paging = { hasNextPage: boolean; isFetching: boolean; fetchNextPage: () => unknown };
+
+type GroupedListProps<Item> = {
+  /** Each section is one card of rows. Memoize it when the list is long. */
+  sections: ListSection<Item>[];
+  getKey: (item: Item) => string;
+  renderRow: (item: Item) => ReactElement;
+  /** Scrolls with the list, with the usual gap between its children. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Shown under the header when there are no rows. */
+  emptyState?: ReactElement;
+  onRefresh?: () => Promise<unknown>;
+  /** An infinite query, whose next page loads near the end. */
+  paging?: Paging;
+};
+
+function flattenSections<Item>(
+  sections: ListSection<Item>[],
+  getKey: (item: Item) => string,
+): ListEntry<Item>[] {
+  return sections.flatMap(({ title, items }, sectionIndex): ListEntry<Item>[] => {
+    const rows = items.map((item, index): ListEntry<Item> => {
+      const isLast = index === items.length - 1;
+      return {
+        type: 'row',
+        key: `${sectionIndex}:${getKey(item)}`,
+        item,
+        isFirst: index === 0,
+        isLast,
+      };
+    });
+    const hasHeader = title !== undefined && rows.length > 0;
+    return hasHeader ? [{ type: 'header', key: `${sectionIndex}`, title }, ...rows] : rows;
+  });
+}
+
+/** A virtualized list that looks like `ListGroup`s. Use it in `<Screen isScrollable={false}>`. */
+export function GroupedList<Item>({
+  sections,
+  getKey,
+  renderRow,
+  header,
+  footer,
+  emptyState,
+  onRefresh,
+  paging,
+}: GroupedListProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const paddingBottom = useContentBottomPadding();
+  const refreshControl = useRefreshControl(onRefresh);
+  const entries = useMemo(() => flattenSections(sections, getKey), [sections, getKey]);
+
+  const renderEntry = ({ item: entry }: { item: ListEntry<Item> }): ReactElement =>
+    entry.type === 'header' ? (
+      <View style={styles.spaced}>
+        <SectionHeader title={entry.title} />
+      </View>
+    ) : (
+      <View style={entry.isLast && styles.spaced}>
+        <View
+          style={[styles.row, entry.isFirst && styles.firstRow, entry.isLast && styles.lastRow]}
+        >
+          {renderRow(entry.item)}
+        </View>
+      </View>
+    );
+
+  return (
+    <View style={styles.list}>
+      <FlashList
+        data={entries}
+        renderItem={renderEntry}
+        keyExtractor={(entry) => entry.key}
+        getItemType={(entry) => entry.type}
+        // Filtering replaces the rows; following one of them would scroll the header away.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        refreshControl={refreshControl}
+        contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom }}
+        onEndReachedThreshold={1}
+        onEndReached={() => paging?.hasNextPage && paging.fetchNextPage()}
+        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+        ListEmptyComponent={emptyState}
+        ListFooterComponent={
+          <View style={styles.footer}>
+            {paging?.hasNextPage && paging.isFetching && (
+              <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
+            )}
+            {footer}
+          </View>
+        }
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, outline }) => {
+  const outlineWidth = outline.borderWidth ?? 0;
+  return {
+    list: { flex: 1, marginHorizontal: -SPACING.lg },
+    header: { gap: SPACING.md, paddingBottom: SPACING.md },
+    footer: { gap: SPACING.md },
+    spaced: { paddingBottom: SPACING.md },
+    row: {
+      overflow: 'hidden',
+      borderTopWidth: 1,
+      borderLeftWidth: outlineWidth,
+      borderRightWidth: outlineWidth,
+      borderColor: colors.divider,
+      backgroundColor: colors.card,
+    },
+    firstRow: {
+      borderTopWidth: outlineWidth,
+      borderTopLeftRadius: RADIUS.card,
+      borderTopRightRadius: RADIUS.card,
+    },
+    lastRow: {
+      borderBottomWidth: outlineWidth,
+      borderBottomLeftRadius: RADIUS.card,
+      borderBottomRightRadius: RADIUS.card,
+    },
+  };
+});

@@ -1,0 +1,21 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+const MINUTE_MS = 60_000;
+
+/** Returns the current time, renewed at each full minute and on return to the foreground. */
+export function useNow(): Date {
+  const [now, setNow] = useState(() => new Date());
+
+  useEffect(() => {
+    const updateNow = (): void => setNow(new Date());
+    const timer = setTimeout(updateNow, MINUTE_MS - (Date.now() % MINUTE_MS));
+    const subscription = AppState.addEventListener('change', updateNow);
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
+  }, [now]);
+
+  return now;
+}

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const about = defineMessages({ en: {}, cs: {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const appointments = defineMessages({ en: {}, cs: {} });

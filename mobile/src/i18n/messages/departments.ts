@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const departments = defineMessages({ en: {}, cs: {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const locationPicker = defineMessages({ en: {}, cs: {} });

@@ -1,0 +1,1 @@
+export type DownloadsAdapter = object;

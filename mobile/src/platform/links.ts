@@ -1,0 +1,9 @@
+import type { Coordinates } from './location';
+
+/** Each function rejects when no app on the device can handle the request. */
+export type LinksAdapter = {
+  openUrl: (url: string) => Promise<void>;
+  openMapsApp: (destination: Coordinates & { name: string }) => Promise<void>;
+  openAppSettings: () => Promise<void>;
+  shareText: (content: { title: string; message: string }) => Promise<void>;
+};

@@ -1,0 +1,23 @@
+import { addDays, parseISO } from 'date-fns';
+import { createEventInCalendarAsync } from 'expo-calendar/legacy';
+import { Platform } from 'react-native';
+
+import type { CalendarAdapter, CalendarEvent } from '../calendar';
+
+/** All-day dates are in the device's zone. Android's end is exclusive, and iOS's inclusive. */
+function convertAllDayRange({
+  firstDay,
+  lastDay,
+}: NonNullable<CalendarEvent['allDayRange']>): object {
+  const endDate = addDays(parseISO(lastDay), Platform.OS === 'android' ? 1 : 0);
+  return { allDay: true, startDate: parseISO(firstDay), endDate };
+}
+
+export const nativeCalendar: CalendarAdapter = {
+  async addCalendarEvent({ allDayRange, ...event }) {
+    await createEventInCalendarAsync({
+      ...event,
+      ...(allDayRange && convertAllDayRange(allDayRange)),
+    });
+  },
+};

@@ -1,0 +1,5 @@
+import type { DownloadsAdapter } from '../downloads';
+
+export function createNativeDownloads(): DownloadsAdapter {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FilesAdapter } from '../files';
+
+export function createNativeFiles(): FilesAdapter {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PdfAdapter } from '../pdf';
+
+export function createNativePdf(): PdfAdapter {
+  return {};
+}

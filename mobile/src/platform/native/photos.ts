@@ -1,0 +1,5 @@
+import type { PhotosAdapter } from '../photos';
+
+export function createNativePhotos(): PhotosAdapter {
+  return {};
+}

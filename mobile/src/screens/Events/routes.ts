@@ -1,0 +1,2 @@
+export const eventsScreens = {};
+export const eventsTab = {};

@@ -1,0 +1,4 @@
+import { HomeScreen } from './HomeScreen';
+
+export const homeTab = { Home: { screen: HomeScreen, linking: '' } };
+export const homeScreens = {};

@@ -1,0 +1,3 @@
+import { SosScreen } from './SosScreen';
+
+export const sosScreens = { Sos: { screen: SosScreen, linking: 'sos' } };

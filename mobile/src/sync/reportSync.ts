@@ -1,0 +1,3 @@
+import type { SyncTask } from './types';
+
+export const reportSync: SyncTask = {};
