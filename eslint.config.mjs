@@ -66,7 +66,8 @@ export default defineConfig(
   },
   {
     files: ['{mobile,admin}/src/**/*.{ts,tsx}'],
-    ignores: ['**/*.test.*'],
+    // The types of query options are inferred from the generated client.
+    ignores: ['**/*.test.*', '**/api/*Queries.ts'],
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
   {

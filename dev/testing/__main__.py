@@ -25,6 +25,7 @@ from fastapi.responses import JSONResponse, PlainTextResponse
 
 from dev.databases import use_temporary_storage
 from dev.testing import commands
+from dev.testing.smtp_server import use_smtp_server
 from tilia.app import create_app
 from tilia.core.database import open_transaction, run_with_database
 
@@ -86,7 +87,7 @@ def main() -> None:
         "commandUrl": format_socket_url(command_socket),
     }
     os.environ.update(PUBLIC_BASE_URL=urls["apiUrl"], CORS_ORIGINS='["*"]')
-    with use_temporary_storage():
+    with use_temporary_storage(), use_smtp_server():
         apps_by_socket = {api_socket: create_app(), command_socket: create_command_app()}
         print(json.dumps(urls), flush=True)
         with redirect_stdout(sys.stderr):

@@ -18,6 +18,7 @@ from tilia.core.problems import PROBLEM_RESPONSES, add_exception_handlers
 from tilia.core.rate_limit import limit_address_writes
 from tilia.core.settings import get_settings
 from tilia.features import import_feature_modules, load_models
+from tilia.notifications.signals import SignalSocketMiddleware
 
 API_PREFIX = "/api/v1"
 ADMIN_PREFIX = f"{API_PREFIX}/admin"
@@ -89,4 +90,5 @@ def create_app() -> FastAPI:
             allow_headers=["*"],
             expose_headers=["Retry-After"],
         )
+    app.add_middleware(SignalSocketMiddleware)
     return app

@@ -3,6 +3,7 @@
 | Module         | Exports                                                      |
 | -------------- | ------------------------------------------------------------ |
 | `models`       | its tables                                                   |
+| `listeners`    | SQLAlchemy session events                                    |
 | `routes`       | `router`, served under `/api/v1`                             |
 | `admin_routes` | `router`, served under `/api/v1/admin`                       |
 | `root_routes`  | `router`, served at the root: files and pages for a browser  |
@@ -29,7 +30,8 @@ def import_feature_modules(module_name: str) -> list[ModuleType]:
 
 
 def load_models() -> None:
-    """Register all tables, and the session events that invalidate the response cache."""
+    """Register all tables and session events."""
     import_module("tilia.core.rate_limit")
     import_module("tilia.core.response_cache")
     import_feature_modules("models")
+    import_feature_modules("listeners")

@@ -4,7 +4,6 @@ import type { NewsSource } from './generated';
 import { listNewsInfiniteOptions } from './generated/@tanstack/react-query.gen';
 import { CURSOR_PAGING, selectPagedItems } from './pagination';
 
-// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- Inferred from the generated options.
 export function createNewsListOptions(source?: NewsSource) {
   return infiniteQueryOptions({
     ...listNewsInfiniteOptions({ query: { source } }),

@@ -3,6 +3,8 @@
 from collections.abc import Mapping, Sequence
 from typing import Any
 
+from pydantic.alias_generators import to_camel
+
 from tilia.core.errors import FieldError, ProblemError
 from tilia.core.language import Language, LocalizedText
 
@@ -56,7 +58,8 @@ def describe_validation_issue(issue: ValidationIssue, language: Language) -> str
 def get_field_path(issue: ValidationIssue) -> str:
     """Return `hours.0.opensAt` for the location `("body", "hours", 0, "opensAt")`."""
     location = issue["loc"]
-    path = ".".join(str(part) for part in location[1:] or location)
+    # An error in a default value is located by the Python name instead of the JSON name.
+    path = ".".join(to_camel(str(part)) for part in location[1:] or location)
     # A JSON key can hold a lone surrogate, which has no UTF-8 encoding.
     return path.encode(errors="replace").decode()
 
