@@ -7,9 +7,11 @@ from tilia.appointments.admin_schemas import (
     AdminAppointmentRead,
     AdminCounterRead,
     CallerAppointmentCreate,
+    ClosurePeriod,
     ClosureRead,
     ClosureUpdate,
     ClosureWrite,
+    CounterHours,
     CounterUpdate,
     CounterWrite,
     OfficeCancellation,
@@ -88,7 +90,7 @@ async def get_admin_counter(id: UUID, session: DatabaseSession) -> AdminCounterR
 
 @router.post("/counters/{id}/preview")
 async def preview_counter_update(
-    id: UUID, values: CounterWrite, session: DatabaseSession
+    id: UUID, values: CounterHours, session: DatabaseSession
 ) -> AppointmentPage:
     """List the appointments that saving `values` would cancel."""
     appointments = await counters.list_appointments_outside_hours(session, id, values)
@@ -127,7 +129,7 @@ async def list_closures(session: DatabaseSession) -> Page[ClosureRead]:
 
 
 @router.post("/closures/preview")
-async def preview_closure(values: ClosureWrite, session: DatabaseSession) -> AppointmentPage:
+async def preview_closure(values: ClosurePeriod, session: DatabaseSession) -> AppointmentPage:
     """List the appointments that saving `values` would cancel."""
     return AppointmentPage.from_rows(await counters.list_appointments_in_closure(session, values))
 

@@ -45,16 +45,8 @@ class CancellationConsent(ApiModel):
     cancel_appointment_ids: list[UUID] = Field(default=[], exclude=True)
 
 
-class CounterWrite(ApiModel):
-    name: Title
-    department_id: UUID
-    room: ShortText = ""
-    bring_text: Annotated[Text, Field(max_length=1000)] = ""
-    slot_minutes: int = Field(default=20, ge=5, le=MAX_SLOT_MINUTES)
-    horizon_days: int = Field(default=30, ge=1, le=180)
-    min_notice_minutes: int = Field(default=60, ge=0, le=14 * 24 * 60)
+class CounterHours(ApiModel):
     weekly_hours: list[OpeningPeriod] = Field(max_length=42)
-    is_bookable: bool = True
 
     @field_validator("weekly_hours")
     @classmethod
@@ -72,6 +64,17 @@ class CounterWrite(ApiModel):
         return sorted_periods
 
 
+class CounterWrite(CounterHours):
+    name: Title
+    department_id: UUID
+    room: ShortText = ""
+    bring_text: Annotated[Text, Field(max_length=1000)] = ""
+    slot_minutes: int = Field(default=20, ge=5, le=MAX_SLOT_MINUTES)
+    horizon_days: int = Field(default=30, ge=1, le=180)
+    min_notice_minutes: int = Field(default=60, ge=0, le=14 * 24 * 60)
+    is_bookable: bool = True
+
+
 class CounterUpdate(CounterWrite, CancellationConsent, VersionedWrite):
     pass
 
@@ -81,11 +84,10 @@ class AdminCounterRead(CounterRead, VersionedRead):
     is_bookable: bool
 
 
-class ClosureWrite(CancellationConsent):
+class ClosurePeriod(ApiModel):
     counter_id: UUID | None = None
     starts_at: Instant
     ends_at: Instant
-    reason: Title
 
     @field_validator("ends_at")
     @classmethod
@@ -93,6 +95,10 @@ class ClosureWrite(CancellationConsent):
         if "starts_at" in info.data and ends_at <= info.data["starts_at"]:
             raise FieldError("ends_at must be after starts_at", END_BEFORE_START)
         return ends_at
+
+
+class ClosureWrite(ClosurePeriod, CancellationConsent):
+    reason: Title
 
 
 class ClosureUpdate(ClosureWrite, VersionedWrite):

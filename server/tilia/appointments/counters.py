@@ -8,8 +8,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.appointments.admin_schemas import (
     CancellationConsent,
+    ClosurePeriod,
     ClosureUpdate,
     ClosureWrite,
+    CounterHours,
     CounterUpdate,
     CounterWrite,
 )
@@ -45,7 +47,7 @@ async def create_counter(session: AsyncSession, values: CounterWrite) -> Counter
 
 
 async def list_appointments_outside_hours(
-    session: AsyncSession, counter_id: UUID, values: CounterWrite
+    session: AsyncSession, counter_id: UUID, values: CounterHours
 ) -> list[Appointment]:
     """A booking that is merely off the new grid stays, and blocks the slots that it overlaps."""
     time_zone = await get_time_zone(session)
@@ -100,7 +102,7 @@ async def list_current_closures(session: AsyncSession) -> Sequence[Closure]:
 
 
 async def list_appointments_in_closure(
-    session: AsyncSession, values: ClosureWrite
+    session: AsyncSession, values: ClosurePeriod
 ) -> Sequence[Appointment]:
     statement = select_chronologically(
         Appointment.build_upcoming_filter(),

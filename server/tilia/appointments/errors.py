@@ -123,9 +123,10 @@ class AppointmentNotDueError(ConflictError):
 
 class UnconfirmedCancellationsError(ConflictError):
     code = "appointments_affected"
+    field = "cancelAppointmentIds"
     message = LocalizedText(
-        en="This change cancels bookings that you have not reviewed. Save again to see them.",
-        cs="Změna ruší rezervace, které jste nepotvrdili. Uložte ji znovu a zobrazí se.",
+        en="This change affects bookings. Review them and confirm their cancellation.",
+        cs="Změna zasahuje do rezervací. Projděte je a potvrďte jejich zrušení.",
     )
 
 

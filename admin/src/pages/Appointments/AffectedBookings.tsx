@@ -1,0 +1,89 @@
+import { Checkbox, Table, Text } from '@mantine/core';
+import { useDebouncedValue } from '@mantine/hooks';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { AdminAppointmentRead } from '../../api/generated';
+import { getProblem } from '../../api/problems';
+import { ErrorAlert } from '../../components/ErrorAlert';
+import type { FormFields } from '../../components/form/useSchemaForm';
+import { Section } from '../../components/Section';
+import { useDistrictTime } from '../../hooks/useDistrictTime';
+
+const DEBOUNCE_MS = 300;
+
+type Props<Change> = {
+  form: FormFields;
+  /** The form values that decide which bookings are affected. */
+  change: Change;
+  fetchPreview: (change: Change) => Promise<{ data: { items: AdminAppointmentRead[] } }>;
+};
+
+/** Lists the bookings that saving would cancel, and edits the form's `cancelAppointmentIds`. */
+export function AffectedBookings<Change>({
+  form,
+  change,
+  fetchPreview,
+}: Props<Change>): ReactElement {
+  const { t } = useTranslation('appointments');
+  const { formatDateTime } = useDistrictTime();
+  const {
+    value: confirmedIds,
+    error: saveError,
+    onChange,
+    ...inputProps
+  } = form.getInputProps('cancelAppointmentIds');
+  const [changeKey] = useDebouncedValue(JSON.stringify(change), DEBOUNCE_MS);
+  const {
+    data: appointments,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: ['affectedBookings', changeKey],
+    queryFn: async () => (await fetchPreview(change)).data.items,
+    gcTime: 0,
+  });
+
+  // A refused save means that a booking may have arrived since the preview was loaded.
+  useEffect(() => {
+    if (saveError) void refetch();
+  }, [saveError, refetch]);
+
+  // An incomplete form has no preview; saving it marks the invalid fields.
+  if (!appointments) return <ErrorAlert error={getProblem(error)?.status === 422 ? null : error} />;
+
+  const affectedIds = appointments.map(({ id }) => id);
+  if (affectedIds.length === 0) {
+    return (
+      <Text role="status" size="sm" c="dimmed" px="xs">
+        {t('affected.none')}
+      </Text>
+    );
+  }
+  return (
+    <Section title={t('affected.title', { count: affectedIds.length })}>
+      <Text size="sm" c="dimmed">
+        {t('affected.text')}
+      </Text>
+      <Checkbox
+        {...inputProps}
+        label={t('affected.confirm')}
+        error={saveError}
+        checked={affectedIds.every((id) => (confirmedIds as string[]).includes(id))}
+        onChange={(event) => onChange(event.currentTarget.checked ? affectedIds : [])}
+      />
+      <Table
+        data={{
+          head: [t('fields.time'), t('fields.name'), t('fields.counter'), t('fields.contact')],
+          body: appointments.map(({ start, name, counter, contact }) => [
+            formatDateTime(start),
+            name,
+            counter.name,
+            contact,
+          ]),
+        }}
+      />
+    </Section>
+  );
+}
