@@ -81,8 +81,8 @@ def draw_sport(canvas: Canvas) -> None:
     objects.draw_person(canvas, 56, 94, 34)
     objects.draw_person(canvas, 118, 90, 30)
     canvas.draw_circle(72, 90, 4, WHITE)
-    for x, y in ((72, 90), (70, 88), (74.3, 88.4), (71.6, 92.7)):
-        canvas.draw_circle(x, y, 1, INK)
+    for spot_x, spot_y in ((72, 90), (70, 88), (74.3, 88.4), (71.6, 92.7)):
+        canvas.draw_circle(spot_x, spot_y, 1, INK)
 
 
 def draw_pond(canvas: Canvas) -> None:
@@ -108,8 +108,8 @@ def draw_winter(canvas: Canvas) -> None:
     for y, radius in ((77, 13), (59, 9.5), (45, 7)):
         canvas.draw_circle(80.8, y + 0.5, radius + 0.4, "#AFC7DC")
         canvas.draw_circle(80, y, radius, WHITE)
-    for x, y in ((77.5, 43.5), (82.5, 43.5), (80, 58), (80, 63), (80, 73)):
-        canvas.draw_circle(x, y, 0.9, INK)
+    for coal_x, coal_y in ((77.5, 43.5), (82.5, 43.5), (80, 58), (80, 63), (80, 73)):
+        canvas.draw_circle(coal_x, coal_y, 0.9, INK)
     canvas.draw_polygon("#F0803C", (80, 45), (87, 47), (80, 47.4))
     canvas.draw_line(RED, 2.6, (74, 51.5), (86, 51.5), (87, 59))
     canvas.draw_box(74.5, 32, 11, 7.5, BLUE, 1.5)

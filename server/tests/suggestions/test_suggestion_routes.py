@@ -102,3 +102,4 @@ async def test_handled_suggestion_leaves_the_new_ones(client, clerk):
     await clerk.put(f"{INBOX_PATH}/{handled_id}/status", json={"status": "handled"})
 
     assert get_item_values(await clerk.get(INBOX_PATH, params={"status": "new"}), "id") == [new_id]
+    assert (await clerk.get(f"{INBOX_PATH}/new-count")).json() == 1

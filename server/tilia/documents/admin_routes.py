@@ -27,6 +27,11 @@ async def upload_document(request: Request, session: DatabaseSession) -> Documen
     return DocumentRead.model_validate(await service.store_document(session, pdf))
 
 
+@router.get("/{id}")
+async def get_admin_document(id: UUID, session: DatabaseSession) -> DocumentRead:
+    return DocumentRead.model_validate(await get_entity(session, Document, id))
+
+
 @router.get("/{id}/file", response_class=FileResponse)
 async def get_admin_document_file(id: UUID, session: DatabaseSession) -> FileResponse:
     """Serves a document that is not public too."""

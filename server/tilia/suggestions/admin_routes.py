@@ -25,6 +25,11 @@ async def list_admin_suggestions(
     return Page[AdminSuggestionRead].from_rows(suggestions, next_cursor)
 
 
+@router.get("/new-count")
+async def count_new_suggestions(session: DatabaseSession) -> int:
+    return await service.count_new_suggestions(session)
+
+
 @router.put("/{id}/status")
 async def update_suggestion_status(
     id: UUID, values: SuggestionStatusWrite, session: DatabaseSession

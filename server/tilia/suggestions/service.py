@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.core.entities import add_entity
@@ -69,6 +69,11 @@ async def list_suggestions(
     if status:
         statement = statement.where(Suggestion.status == status)
     return await fetch_page(session, statement, page, [Suggestion.created_at, Suggestion.id])
+
+
+async def count_new_suggestions(session: AsyncSession) -> int:
+    statement = select(func.count()).where(Suggestion.status == SuggestionStatus.NEW)
+    return (await session.execute(statement)).scalar_one()
 
 
 async def set_suggestion_status(
