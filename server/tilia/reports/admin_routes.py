@@ -6,7 +6,7 @@ from fastapi.responses import StreamingResponse
 
 from tilia.core.database import DatabaseSession
 from tilia.core.entities import check_version, get_entity, update_entity
-from tilia.core.language import RequestLanguage
+from tilia.core.language import Language
 from tilia.core.pagination import Page, RequestedPage
 from tilia.core.schemas import ShortText
 from tilia.departments.service import list_departments
@@ -63,7 +63,7 @@ async def list_assignable_departments(
 
 @router.get("/reports/export", response_class=StreamingResponse)
 async def export_reports(
-    report_filter: RequestedFilter, language: RequestLanguage
+    report_filter: RequestedFilter, language: Language = Language.EN
 ) -> StreamingResponse:
     return StreamingResponse(
         export.stream_reports_csv(report_filter, language),
@@ -112,8 +112,11 @@ async def unmerge_report(id: ReportNumber, session: DatabaseSession) -> AdminRep
 
 
 @router.get("/reply-templates")
-async def list_reply_templates(session: DatabaseSession) -> Page[ReplyTemplateRead]:
-    return Page[ReplyTemplateRead].from_rows(await reply_templates.list_reply_templates(session))
+async def list_reply_templates(
+    session: DatabaseSession, query: ShortText | None = None
+) -> Page[ReplyTemplateRead]:
+    templates = await reply_templates.list_reply_templates(session, query)
+    return Page[ReplyTemplateRead].from_rows(templates)
 
 
 @router.post("/reply-templates", status_code=201)
