@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tilia.audit.listeners import set_audit_author
 from tilia.core.database import open_transaction
 from tilia.core.rate_limit import RateLimit, RateLimitCounter, consume_rate_limit, hash_subject
 from tilia.staff import errors, tokens
@@ -95,5 +96,5 @@ async def reset_password(session: AsyncSession, values: PasswordReset) -> StaffM
     staff_member = await tokens.find_token_owner(session, PasswordToken, values.token)
     if staff_member is None:
         raise errors.PasswordTokenError("token is unknown, used or expired")
-    session.info["staff_id"] = staff_member.id
+    set_audit_author(session, staff_member.id)
     return await replace_password(session, staff_member.id, values.new_password)

@@ -5,6 +5,7 @@ from typing import Annotated
 
 from fastapi import Depends, Request
 
+from tilia.audit.listeners import set_audit_author
 from tilia.core.database import DatabaseSession, open_transaction
 from tilia.core.errors import ForbiddenError
 from tilia.staff import tokens
@@ -34,7 +35,7 @@ async def get_current_staff(request: Request, session: DatabaseSession) -> Staff
         raise SessionRequiredError("session cookie is missing, expired or revoked")
     if request.method not in {"GET", "HEAD"}:
         check_csrf_token(request, session_token)
-    session.info["staff_id"] = staff_member.id
+    set_audit_author(session, staff_member.id)
     return staff_member
 
 
