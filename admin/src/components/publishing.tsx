@@ -46,7 +46,8 @@ export function PublishingFilter(props: {
   return <FilterChips {...props} options={[{ value: undefined, label: t('all') }, ...options]} />;
 }
 
-export function PublishingFields({ form }: { form: FormFields }): ReactElement {
+export function PublishingFields(props: { form: FormFields; canNotify?: boolean }): ReactElement {
+  const { form, canNotify = true } = props;
   const { t } = useTranslation();
 
   return (
@@ -61,11 +62,13 @@ export function PublishingFields({ form }: { form: FormFields }): ReactElement {
         description={t('publishing.isDraftHint')}
         {...form.getInputProps('isDraft', { type: 'checkbox' })}
       />
-      <Switch
-        label={t('publishing.notifyResidents')}
-        description={t('publishing.notifyResidentsHint')}
-        {...form.getInputProps('notifyResidents', { type: 'checkbox' })}
-      />
+      {canNotify && (
+        <Switch
+          label={t('publishing.notifyResidents')}
+          description={t('publishing.notifyResidentsHint')}
+          {...form.getInputProps('notifyResidents', { type: 'checkbox' })}
+        />
+      )}
     </Section>
   );
 }

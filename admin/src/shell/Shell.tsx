@@ -22,7 +22,7 @@ export function Shell({ areas }: { areas: Area[] }): ReactElement {
 
   return (
     <div className={classes.shell}>
-      <header className={classes.sidebar} data-expanded={isExpanded || undefined}>
+      <aside className={classes.sidebar} data-expanded={isExpanded || undefined}>
         <Button className={classes.skipLink} onClick={focusContent}>
           {t('skipToContent')}
         </Button>
@@ -38,7 +38,7 @@ export function Shell({ areas }: { areas: Area[] }): ReactElement {
         </Group>
         <SidebarNavigation areas={areas} onNavigate={focusContent} />
         <AccountMenu />
-      </header>
+      </aside>
       <main ref={mainRef} tabIndex={-1} className={classes.main}>
         <Outlet />
       </main>

@@ -37,7 +37,7 @@ ROLES_BY_RESOURCE = {
     "places": EDITOR,
     "reply-templates": ANY_ROLE,
     "reports": ANY_ROLE,
-    "resident-data": ADMINISTRATOR_ONLY,
+    "residents": ADMINISTRATOR_ONLY,
     "shared-places": EDITOR,
     "situations": EDITOR,
     "staff": ADMINISTRATOR_ONLY,

@@ -2,7 +2,7 @@ import sys
 from typing import Annotated
 
 import typer
-from pydantic import ValidationError
+from pydantic import TypeAdapter, ValidationError
 
 from tilia.core.database import open_transaction, run_with_database
 from tilia.core.language import Language
@@ -12,10 +12,6 @@ from tilia.staff.models import StaffRole
 from tilia.staff.schemas import NewPassword, StaffMemberWrite
 
 cli = typer.Typer()
-
-
-class StaffMemberWithPassword(StaffMemberWrite):
-    password: NewPassword
 
 
 async def store_staff_member(values: StaffMemberWrite, password: str) -> None:
@@ -33,12 +29,13 @@ def create_staff(
     """Create a back-office account. The password is prompted for, never an argument."""
     password = typer.prompt("Password", hide_input=True, confirmation_prompt=True)
     try:
-        values = StaffMemberWithPassword(
-            name=name, email=email, role=role, language=language, password=password
-        )
-        run_with_database(store_staff_member(values, values.password))
+        values = StaffMemberWrite(name=name, email=email, role=role, language=language)
+        TypeAdapter(NewPassword).validate_python(password)
     except ValidationError as error:
-        sys.exit("; ".join(f"{issue['loc'][0]}: {issue['msg']}" for issue in error.errors()))
+        issue = error.errors()[0]
+        sys.exit(f"{issue['loc'][0] if issue['loc'] else 'password'}: {issue['msg']}")
+    try:
+        run_with_database(store_staff_member(values, password))
     except DuplicateEmailError:
         sys.exit(f"An account with email {email} already exists.")
     typer.echo(f"Created the {role} account {values.email}.")

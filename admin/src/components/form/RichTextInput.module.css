@@ -15,6 +15,10 @@
   background: transparent;
 }
 
+.control:not(:hover, [data-active]) {
+  background: transparent;
+}
+
 .content {
   background: transparent;
 

@@ -423,6 +423,31 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_weather_now")),
     )
     op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "created", "updated", "deleted", name="auditaction", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("table_name", sa.Text(), nullable=False),
+        sa.Column("row_id", sa.Uuid(), nullable=True),
+        sa.Column("label", sa.Text(), nullable=True),
+        sa.Column("changed_fields", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["staff_id"], ["staff_members.id"], name=op.f("fk_audit_entries_staff_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_created_at_id"), "audit_entries", ["created_at", "id"], unique=False
+    )
+    op.create_table(
         "cleaning_slots",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("street_id", sa.Uuid(), nullable=False),
