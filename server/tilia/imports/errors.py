@@ -10,11 +10,10 @@ def shorten_text(text: str) -> str:
     return text if len(text) <= MAX_QUOTED_LENGTH else f"{text[: MAX_QUOTED_LENGTH - 1]}…"
 
 
-class UnusableFileError(ProblemError):
-    """The file, or the options given with it, cannot be imported at all."""
+class SourceError(ProblemError):
+    """A fault of a whole file or feed. Each instance has its own message."""
 
     status = 422
-    code = "unusable_file"
 
     def __init__(self, template: LocalizedText, **parameters: object) -> None:
         super().__init__(template.render_text(Language.EN, **parameters), **parameters)
@@ -22,6 +21,16 @@ class UnusableFileError(ProblemError):
 
     def render_message(self, language: Language) -> str:
         return self.template.render_text(language, **self.parameters)
+
+
+class UnusableFileError(SourceError):
+    """The file, or the options given with it, cannot be imported at all."""
+
+    code = "unusable_file"
+
+
+class FetchError(SourceError):
+    code = "fetch_failed"
 
 
 class CellError(ValueError):

@@ -25,6 +25,12 @@ CONFLICT_WITH_STORED_VALUE = LocalizedText(
     en="The row does not fit the stored record: {cause}",
     cs="Řádek neodpovídá uloženému záznamu: {cause}",
 )
+PARTIAL_EXPORT = LocalizedText(
+    en="The map server returned only a part of its records (exceededTransferLimit). "
+    "Nothing is removed on the basis of this file.",
+    cs="Mapový server vrátil jen část záznamů (exceededTransferLimit). "
+    "Podle tohoto souboru se nic neodstraní.",
+)
 REMOVAL_POSTPONED = LocalizedText(
     en="Nothing is removed while rejected rows could be the missing records.",
     cs="Dokud mohou být chybějící záznamy mezi odmítnutými řádky, nic se neodstraní.",
@@ -161,7 +167,10 @@ def build_plan(
         except CellError as error:
             record_set.reject_cell(record.row_number, error)
     unpaired = [stored for stored in stored_records if stored.id not in matcher.paired_ids]
-    changes += plan_missing_records(record_set, table, unpaired, options)
+    if table.is_partial:
+        record_set.warnings.append(PARTIAL_EXPORT.render_text(record_set.context.language))
+    else:
+        changes += plan_missing_records(record_set, table, unpaired, options)
     rejected_rows = sorted(record_set.rejected_rows, key=lambda row: row.row_number)
     return ImportPlan(
         record_set.kind,

@@ -33,7 +33,8 @@ CONFLICTING_ROWS = LocalizedText(
 REPEATED_KEYS = LocalizedText(
     en="The column “{column}” repeats in {count} different records, "
     "so those are recognised by their content.",
-    cs="Sloupec „{column}“ se opakuje u různých záznamů ({count}), proto se rozlišují podle obsahu.",
+    cs="Sloupec „{column}“ se opakuje u různých záznamů ({count}), "
+    "proto se rozlišují podle obsahu.",
 )
 
 # Receives a stage's name, its finished count and its total.

@@ -85,6 +85,8 @@ class PreviewPin(ApiModel):
 
 class ImportPreview(ApiModel):
     summary: ImportSummary
+    # The names of the values in each row's `details`.
+    detail_labels: list[str]
     # The first rows of each action, those that need attention first.
     rows: list[PreviewRow]
     pins: list[PreviewPin]

@@ -51,6 +51,8 @@ class ImportKind(ABC, Generic[EntityT, WriteT]):
     identity_fields: ClassVar[Sequence[str]] = ()
     # The template's columns with an example each. A kind without any is not a table.
     template_row: ClassVar[Mapping[ImportField, str]] = {}
+    # The values that the wizard offers for a field that is the same in all rows.
+    choices_by_field: ClassVar[Mapping[str, Sequence[str]]] = {}
     # A removal that only hides the record loses no edit, so it needs no consent to overwrite.
     is_removal_reversible: ClassVar[bool] = False
 

@@ -64,7 +64,7 @@ class CleaningKind(ImportKind[CleaningSlot, CleaningSlotWrite]):
     required_fields = (fields.STREET, fields.DATE)
     title_field = "street"
     detail_fields = ("street_section", "date", "from_time", "to_time")
-    identity_fields = ("street",)
+    identity_fields = ("street", "date")
     template_row: ClassVar[Mapping[ImportField, str]] = {
         fields.STREET: "Lipová",
         fields.STREET_SECTION: "",

@@ -42,6 +42,7 @@ class EventsKind(ImportKind[Event, EventWrite]):
     title_field = "title"
     detail_fields = ("starts_at", "ends_at", "venue_name")
     identity_fields = ("title", "starts_at")
+    choices_by_field: ClassVar[Mapping[str, Sequence[str]]] = {"category": EVENT_CATEGORIES.names}
     template_row: ClassVar[Mapping[ImportField, str]] = {
         fields.TITLE: "Jarní koncert",
         fields.CATEGORY: "culture",

@@ -1,5 +1,6 @@
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from functools import partial
+from typing import ClassVar
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -25,6 +26,7 @@ class NewsKind(ImportKind[NewsItem, NewsItemWrite]):
     required_fields = (fields.TITLE,)
     title_field = "title"
     detail_fields = ("published_at",)
+    choices_by_field: ClassVar[Mapping[str, Sequence[str]]] = {"source": NEWS_SOURCES.names}
     fields = (
         *(fields.TITLE, fields.BODY, fields.PUBLISHED_AT, fields.SOURCE_URL, fields.IMAGE_URL),
         *(fields.NEWS_SOURCE, fields.KEY),

@@ -65,6 +65,7 @@ class PlacesKind(PlaceTableKind):
     required_fields = (fields.NAME, fields.PLACE_TYPE)
     detail_fields = ("address", "hours", "waste_types", "waste_description")
     identity_fields = ("name", "lat", "lng")
+    choices_by_field: ClassVar[Mapping[str, Sequence[str]]] = {"type": PLACE_TYPES.names}
     template_row: ClassVar[Mapping[ImportField, str]] = {
         fields.KEY: "A-12",
         fields.NAME: "Lipová 14",

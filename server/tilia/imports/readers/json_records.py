@@ -21,6 +21,9 @@ from tilia.imports.readers.table import (
 
 JsonObject = dict[str, Any]
 
+# ArcGIS sets these, in Esri JSON and in GeoJSON, on one page of a longer result.
+PARTIAL_EXPORT_FLAGS = ("exceededTransferLimit", "properties.exceededTransferLimit")
+
 MALFORMED_JSON = LocalizedText(
     en="The file is not valid JSON; it may be incomplete ({cause}).",
     cs="Soubor není platný JSON, možná je neúplný ({cause}).",
@@ -28,11 +31,6 @@ MALFORMED_JSON = LocalizedText(
 NOT_A_RECORD = LocalizedText(
     en="Item {number} of the list is not a record with named values.",
     cs="Položka seznamu č. {number} není záznam s pojmenovanými hodnotami.",
-)
-PARTIAL_EXPORT = LocalizedText(
-    en="The map server returned only a part of the records (exceededTransferLimit). "
-    "Download the complete layer.",
-    cs="Mapový server vrátil jen část záznamů (exceededTransferLimit). Stáhněte celou vrstvu.",
 )
 
 
@@ -119,8 +117,6 @@ def convert_esri_dates(document: JsonObject, rows: list[Row]) -> None:
 
 def choose_records(document: object, score_header: HeaderScorer) -> list[Any]:
     match document:
-        case {"exceededTransferLimit": True} | {"properties": {"exceededTransferLimit": True}}:
-            raise UnusableFileError(PARTIAL_EXPORT)
         case {"features": list() as features}:
             return features
     lists_by_path = dict(find_record_lists(document))
@@ -151,4 +147,6 @@ def read_json_records(text: str, score_header: HeaderScorer) -> Table:
     if not isinstance(document, dict):
         return Table(list(columns), rows)
     convert_esri_dates(document, rows)
-    return Table(list(columns), rows, get_declared_crs(document), dict(flatten_object(document)))
+    properties = dict(flatten_object(document))
+    is_partial = any(properties.get(name) == "True" for name in PARTIAL_EXPORT_FLAGS)
+    return Table(list(columns), rows, get_declared_crs(document), properties, is_partial)

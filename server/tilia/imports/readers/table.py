@@ -75,6 +75,8 @@ class Table:
     crs: str | None = None
     # The values of a JSON document outside its list of records.
     properties: dict[str, str] = field(default_factory=dict)
+    # The file says that it holds only some of the source's records.
+    is_partial: bool = False
 
 
 def check_file_size(byte_count: int) -> None:

@@ -121,6 +121,104 @@ def upgrade() -> None:
     op.create_index(op.f("ix_events_ends_at"), "events", ["ends_at"], unique=False)
     op.create_index(op.f("ix_events_starts_at_id"), "events", ["starts_at", "id"], unique=False)
     op.create_table(
+        "feeds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "streets",
+                "places",
+                "containers",
+                "cleaning",
+                "events",
+                "officers",
+                "departments",
+                "weather",
+                "notices",
+                "news",
+                name="kindname",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("is_enabled", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_feeds")),
+        sa.UniqueConstraint("kind", "url", name=op.f("uq_feeds_kind_url")),
+    )
+    op.create_table(
+        "import_runs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "streets",
+                "places",
+                "containers",
+                "cleaning",
+                "events",
+                "officers",
+                "departments",
+                "weather",
+                "notices",
+                "news",
+                name="kindname",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("staff_name", sa.Text(), nullable=True),
+        sa.Column("columns_hash", sa.Text(), nullable=False),
+        sa.Column("options", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("summary", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_import_runs")),
+    )
+    op.create_index(
+        op.f("ix_import_runs_created_at_id"), "import_runs", ["created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_import_runs_kind_columns_hash"),
+        "import_runs",
+        ["kind", "columns_hash"],
+        unique=False,
+    )
+    op.create_table(
+        "import_uploads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "streets",
+                "places",
+                "containers",
+                "cleaning",
+                "events",
+                "officers",
+                "departments",
+                "weather",
+                "notices",
+                "news",
+                name="kindname",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_import_uploads")),
+    )
+    op.create_table(
         "news_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
@@ -227,6 +325,34 @@ def upgrade() -> None:
         sa.Column("request_count", sa.Integer(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("subject", "name", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_table(
+        "record_origins",
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "streets",
+                "places",
+                "containers",
+                "cleaning",
+                "events",
+                "officers",
+                "departments",
+                "weather",
+                "notices",
+                "news",
+                name="kindname",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("entity_id", sa.Uuid(), nullable=False),
+        sa.Column("source_key", sa.Text(), nullable=True),
+        sa.Column("natural_key", sa.Text(), nullable=False),
+        sa.Column("imported_version", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("kind", "source", "entity_id", name=op.f("pk_record_origins")),
     )
     op.create_table(
         "reply_templates",
@@ -493,6 +619,23 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_counters")),
     )
     op.create_index(op.f("ix_counters_department_id"), "counters", ["department_id"], unique=False)
+    op.create_table(
+        "feed_statuses",
+        sa.Column("feed_id", sa.Uuid(), nullable=False),
+        sa.Column("next_poll_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_polled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_success_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_error", sa.Text(), nullable=True),
+        sa.Column("etag", sa.Text(), nullable=True),
+        sa.Column("last_modified", sa.Text(), nullable=True),
+        sa.Column(
+            "summary", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.ForeignKeyConstraint(
+            ["feed_id"], ["feeds.id"], name=op.f("fk_feed_statuses_feed_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("feed_id", name=op.f("pk_feed_statuses")),
+    )
     op.create_table(
         "life_situations",
         sa.Column("id", sa.Uuid(), nullable=False),
