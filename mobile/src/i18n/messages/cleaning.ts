@@ -1,3 +1,51 @@
 import { defineMessages } from '../defineMessages';
 
-export const cleaning = defineMessages({ en: {}, cs: {} });
+export const cleaning = defineMessages({
+  en: {
+    title: 'Street cleaning',
+    prompt: 'See when it is cleaned, and get a reminder to move your car.',
+    next: 'Next cleaning',
+    later: 'Later',
+    inDays_one: 'In {{count}} day',
+    inDays_other: 'In {{count}} days',
+    section: 'Section: {{section}}',
+    fromTime: 'from {{time}}',
+    untilTime: 'until {{time}}',
+    duringDay: 'during the day',
+    alwaysRemind: 'Always remind me for my street',
+    alwaysRemindHint: 'The evening before every date',
+    emptyTitle: 'No cleaning planned',
+    emptyMessage: 'The office has published no further dates for {{street}}.',
+    banner: {
+      title: 'Move your car by {{deadline}}',
+      started: 'Your street is being cleaned today',
+      message: '{{street}} is cleaned {{window}}',
+      today: 'today',
+      tomorrow: 'tomorrow',
+    },
+  },
+  cs: {
+    title: 'Blokové čištění',
+    prompt: 'Ukážeme vám, kdy se čistí, a připomeneme, že máte přeparkovat.',
+    next: 'Nejbližší čištění',
+    later: 'Další termíny',
+    inDays_one: 'Za {{count}} den',
+    inDays_few: 'Za {{count}} dny',
+    inDays_other: 'Za {{count}} dní',
+    section: 'Úsek: {{section}}',
+    fromTime: 'od {{time}}',
+    untilTime: 'do {{time}}',
+    duringDay: 'během dne',
+    alwaysRemind: 'Vždy připomínat moji ulici',
+    alwaysRemindHint: 'Večer před každým termínem',
+    emptyTitle: 'Žádné čištění není v plánu',
+    emptyMessage: 'Pro ulici {{street}} úřad další termíny nezveřejnil.',
+    banner: {
+      title: 'Přeparkujte: {{deadline}}',
+      started: 'Vaše ulice se dnes čistí',
+      message: '{{street}} se čistí {{window}}',
+      today: 'dnes',
+      tomorrow: 'zítra',
+    },
+  },
+});

@@ -1,3 +1,50 @@
 import { defineMessages } from '../defineMessages';
 
-export const reminders = defineMessages({ en: {}, cs: {} });
+export const reminders = defineMessages({
+  en: {
+    off: 'Remind me',
+    on: 'Reminder on',
+    blocked: 'Notifications are off',
+    sent: 'Reminded',
+    tooLate: 'Too late to remind',
+    turnOff: 'Turn reminder off',
+    turnedOff: 'The reminder is off',
+    allow: 'Allow notifications',
+    blockedMessage: 'We can remind you only after you allow notifications for this app.',
+    promiseToday: 'We will remind you today at {{time}}',
+    promiseTomorrow: 'We will remind you tomorrow at {{time}}',
+    promiseLater: 'We will remind you on {{day}} at {{time}}',
+    reasons: {
+      sent: 'We have already sent your reminder.',
+      tooLate: 'It starts within an hour, so it is too late for a reminder.',
+      started: 'It has already started, so it is too late for a reminder.',
+    },
+    fromTime: 'from {{time}}',
+    cleaningTitle: 'Move your car: {{street}} will be cleaned',
+    containerTitle: 'Large container: {{name}}',
+    appointmentTitle: 'Your appointment at the office',
+  },
+  cs: {
+    off: 'Připomenout',
+    on: 'Připomeneme',
+    blocked: 'Oznámení jsou vypnutá',
+    sent: 'Připomenuto',
+    tooLate: 'Už nelze připomenout',
+    turnOff: 'Zrušit připomínku',
+    turnedOff: 'Připomínka je zrušená',
+    allow: 'Povolit oznámení',
+    blockedMessage: 'Připomínku vám můžeme poslat, až této aplikaci povolíte oznámení.',
+    promiseToday: 'Připomínka přijde dnes, {{time}}',
+    promiseTomorrow: 'Připomínka přijde zítra, {{time}}',
+    promiseLater: 'Připomínka přijde {{day}}, {{time}}',
+    reasons: {
+      sent: 'Připomínku jsme vám už poslali.',
+      tooLate: 'Začíná do hodiny, na připomínku je už pozdě.',
+      started: 'Už to začalo, na připomínku je pozdě.',
+    },
+    fromTime: 'od {{time}}',
+    cleaningTitle: 'Přeparkujte: {{street}} se bude čistit',
+    containerTitle: 'Velkoobjemový kontejner: {{name}}',
+    appointmentTitle: 'Vaše návštěva úřadu',
+  },
+});

@@ -1,3 +1,48 @@
 import { defineMessages } from '../defineMessages';
 
-export const streets = defineMessages({ en: {}, cs: {} });
+export const streets = defineMessages({
+  en: {
+    choose: 'Choose a street',
+    chooseShort: 'Choose',
+    search: 'Search streets',
+    myStreet: 'My street',
+    otherStreet: 'My street is {{savedStreet}}',
+    purpose: 'For cleaning dates and local alerts',
+    promptTitle: 'Which street is yours?',
+    save: 'Make this my street',
+    saved: '{{street}} is now your street',
+    forget: 'Forget my street',
+    unlisted: 'No longer in the street list. Please choose again.',
+    useLocation: 'Use my location',
+    locating: 'Finding your street…',
+    locationFailures: {
+      denied: 'Location is not allowed. Choose your street from the list.',
+      unavailable: 'We could not find your location. Choose your street from the list.',
+      outside: 'None of the district’s streets is near you. Choose one from the list.',
+    },
+    emptyTitle: 'No streets yet',
+    emptyMessage: 'The office has not published its street list yet.',
+  },
+  cs: {
+    choose: 'Vybrat ulici',
+    chooseShort: 'Vybrat',
+    search: 'Hledat ulici',
+    myStreet: 'Moje ulice',
+    otherStreet: 'Moje ulice je {{savedStreet}}',
+    purpose: 'Pro termíny čištění a místní výstrahy',
+    promptTitle: 'Která ulice je ta vaše?',
+    save: 'Uložit jako moji ulici',
+    saved: 'Vaše ulice je teď {{street}}',
+    forget: 'Zapomenout moji ulici',
+    unlisted: 'V seznamu ulic už není. Vyberte ji prosím znovu.',
+    useLocation: 'Použít moji polohu',
+    locating: 'Hledáme vaši ulici…',
+    locationFailures: {
+      denied: 'Přístup k poloze není povolený. Vyberte ulici ze seznamu.',
+      unavailable: 'Polohu se nepodařilo zjistit. Vyberte ulici ze seznamu.',
+      outside: 'Poblíž není žádná ulice městské části. Vyberte ji ze seznamu.',
+    },
+    emptyTitle: 'Zatím žádné ulice',
+    emptyMessage: 'Úřad seznam ulic ještě nezveřejnil.',
+  },
+});

@@ -1,1 +1,5 @@
-export const cleaningScreens = {};
+import { CleaningScreen } from './CleaningScreen';
+
+export const cleaningScreens = {
+  Cleaning: { screen: CleaningScreen, linking: 'cleaning' },
+};

@@ -1,1 +1,5 @@
-export const officersScreens = {};
+import { OfficerScreen } from './OfficerScreen';
+
+export const officersScreens = {
+  Officer: { screen: OfficerScreen, linking: 'officer' },
+};

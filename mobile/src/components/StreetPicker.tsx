@@ -1,0 +1,104 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { StreetRead } from '../api/generated';
+import { useStreets } from '../api/streets';
+import { buildSearchIndex, queryIndex } from '../utils/searchIndex';
+import { EmptyState, NoMatchesState } from './EmptyState';
+import { GroupedList } from './GroupedList';
+import { useResultAnnouncement } from './hooks/accessibility';
+import { Icon } from './Icon';
+import { ListRow } from './ListRow';
+import { NearestStreetRow } from './NearestStreetRow';
+import { QueryBoundary } from './QueryBoundary';
+import { SearchField } from './SearchField';
+import { Sheet } from './Sheet';
+
+type StreetPickerProps = {
+  isOpen: boolean;
+  selectedName?: string | null;
+  /** `onClose` follows. */
+  onSelect: (street: StreetRead) => void;
+  onClose: () => void;
+};
+
+type StreetListProps = Pick<StreetPickerProps, 'selectedName' | 'onSelect'>;
+
+function getStreetKey(street: StreetRead): string {
+  return street.id;
+}
+
+function SearchableStreets({
+  streets,
+  selectedName,
+  onSelect,
+}: StreetListProps & { streets: StreetRead[] }): ReactElement {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const index = useMemo(() => buildSearchIndex(streets, ({ name }) => [name]), [streets]);
+  const matches = useMemo(() => queryIndex(index, query), [index, query]);
+  const canLocate = query === '' && streets.some(({ geometry }) => geometry);
+  useResultAnnouncement(query ? matches.length : undefined);
+
+  if (streets.length === 0) {
+    return (
+      <EmptyState
+        artwork={{ icon: 'trail-sign', palette: 'green' }}
+        title={t('streets.emptyTitle')}
+        message={t('streets.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <>
+      <SearchField label={t('streets.search')} value={query} onChangeText={setQuery} />
+      <GroupedList
+        sections={[{ items: matches }]}
+        getKey={getStreetKey}
+        header={canLocate && <NearestStreetRow streets={streets} onFound={onSelect} />}
+        emptyState={<NoMatchesState onClearFilters={() => setQuery('')} />}
+        renderRow={(street) => (
+          <ListRow
+            title={street.name}
+            aria-selected={street.name === selectedName}
+            trailing={street.name === selectedName && <Icon name="checkmark" color="primary" />}
+            onPress={() => onSelect(street)}
+            style={styles.row}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+function StreetList(props: StreetListProps): ReactElement {
+  return (
+    <QueryBoundary query={useStreets()}>
+      {(streets) => <SearchableStreets streets={streets} {...props} />}
+    </QueryBoundary>
+  );
+}
+
+/** A sheet that finds a street by name or by the device's position, offline too. */
+export function StreetPicker({
+  isOpen,
+  selectedName,
+  onSelect,
+  onClose,
+}: StreetPickerProps): ReactElement {
+  const { t } = useTranslation();
+
+  const selectStreet = (street: StreetRead): void => {
+    onSelect(street);
+    onClose();
+  };
+
+  return (
+    <Sheet title={t('streets.choose')} isOpen={isOpen} onClose={onClose} isScrollable={false}>
+      <StreetList selectedName={selectedName} onSelect={selectStreet} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ row: { minHeight: 52 } });

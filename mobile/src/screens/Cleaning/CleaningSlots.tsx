@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { CleaningSlotRead } from '../../api/generated';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { ReminderButton } from '../../components/ReminderButton';
+import { DateTile } from '../../components/Tiles';
+import { useReminderStore } from '../../storage/reminderStore';
+import { useSettingsStore } from '../../storage/settingsStore';
+import { createCleaningTarget } from '../../sync/reminders';
+import { isCleaningReminderOn } from '../../sync/reminders/reminderSources';
+import { createStyles, SPACING } from '../../theme';
+import { formatCleaningWindow } from '../../utils/cleaning';
+import { capitalizeText, formatDay, formatRelativeDay } from '../../utils/dateFormat';
+import { countDaysBetween, getDistrictDay } from '../../utils/districtTime';
+import { joinDetails, joinSpokenParts } from '../../utils/text';
+
+type SlotReminderButtonProps = { slot: CleaningSlotRead; variant: 'primary' | 'inline' };
+
+function SlotReminderButton({ slot, variant }: SlotReminderButtonProps): ReactElement {
+  const savedStreet = useSettingsStore((settings) => settings.savedStreet);
+  const isOn = useReminderStore((state) => isCleaningReminderOn(slot, state, savedStreet));
+  return (
+    <ReminderButton target={createCleaningTarget(slot)} variant={variant} isOnByDefault={isOn} />
+  );
+}
+
+type NextCleaningCardProps = { slot: CleaningSlotRead; now: Date };
+
+export function NextCleaningCard({ slot, now }: NextCleaningCardProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dayCount = countDaysBetween(getDistrictDay(now), slot.date);
+  const headline =
+    dayCount > 1 ? t('cleaning.inDays', { count: dayCount }) : formatRelativeDay(slot.date, now);
+  const schedule = `${capitalizeText(formatDay(slot.date, 'long'))}, ${formatCleaningWindow(slot)}`;
+  const section = slot.streetSection && t('cleaning.section', { section: slot.streetSection });
+
+  return (
+    <Card>
+      <View
+        accessible
+        aria-label={joinSpokenParts(t('cleaning.next'), headline, schedule, section)}
+        style={styles.summary}
+      >
+        <AppText variant="secondary" color="foregroundMuted">
+          {t('cleaning.next')}
+        </AppText>
+        <AppText variant="title">{headline}</AppText>
+        <AppText>{schedule}</AppText>
+        {section ? (
+          <AppText variant="secondary" color="foregroundMuted">
+            {section}
+          </AppText>
+        ) : null}
+      </View>
+      <SlotReminderButton slot={slot} variant="primary" />
+    </Card>
+  );
+}
+
+export function LaterCleaningRow({ slot }: { slot: CleaningSlotRead }): ReactElement {
+  const styles = useStyles();
+  const details = joinDetails(formatCleaningWindow(slot), slot.streetSection);
+
+  return (
+    <View style={styles.row}>
+      <ListRow
+        leading={<DateTile day={slot.date} caption="monthShort" />}
+        title={capitalizeText(formatDay(slot.date, 'weekday'))}
+        subtitle={details}
+        label={joinSpokenParts(formatDay(slot.date, 'long'), details)}
+        style={styles.rowText}
+      />
+      <SlotReminderButton slot={slot} variant="inline" />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ isLargeText }) => ({
+  summary: { gap: SPACING.xs, marginBottom: SPACING.sm },
+  row: {
+    flexDirection: isLargeText ? 'column' : 'row',
+    alignItems: isLargeText ? 'stretch' : 'center',
+    columnGap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: isLargeText ? SPACING.sm : 0,
+  },
+  rowText: { flex: isLargeText ? undefined : 1, paddingHorizontal: 0 },
+}));

@@ -1,0 +1,3 @@
+export { requestReminderPermission } from './reminderPermission';
+export type { ReminderTarget } from './reminderPlan';
+export { createCleaningTarget, createContainerTarget } from './reminderTargets';
