@@ -49,12 +49,15 @@ COUNTERS = (
      "Your ID card and proof of qualification, if the trade needs one.",
      ("Starting a trade", "Suspending a trade")),
 )  # fmt: skip
+MEN = ("Petr", "Martin", "Tomáš", "Jakub", "Pavel", "Ondřej", "David", "Filip", "Josef", "Karel")
+WOMEN = ("Lucie", "Eva", "Hana", "Tereza", "Věra", "Marie", "Zuzana", "Klára", "Anna", "Iva")
+SURNAMES = ("Dvořák", "Horák", "Beneš", "Kolář", "Urban", "Král", "Zeman", "Čech", "Mach", "Holub")
 NAMES = (
-    "Petr Dvořák", "Lucie Černá", "Martin Procházka", "Eva Kučerová", "Tomáš Veselý",
-    "Hana Horáková", "Jakub Němec", "Tereza Marková", "Pavel Pokorný", "Alena Králová",
-    "Ondřej Beneš", "Věra Fialová", "Minh Nguyen", "Olena Kovalenko", "David Sedláček",
-    "Marie Zemanová", "Filip Kolář", "Zuzana Urbanová", "Josef Kratochvíl", "Klára Bláhová",
-)  # fmt: skip
+    *(f"{name} {surname}" for name in MEN for surname in SURNAMES),
+    *(f"{name} {surname}ová" for name in WOMEN for surname in SURNAMES),
+    "Minh Nguyen",
+    "Olena Kovalenko",
+)
 # The booked share of a counter's slots, from its first open day on.
 OCCUPANCY_BY_DAY = (0.55, 0.45, 0.3, 0.2, 0.1)
 
@@ -137,7 +140,7 @@ async def seed_training_closure(session: AsyncSession) -> None:
 
 async def seed_appointments(session: AsyncSession) -> None:
     """Insert bookings directly: the service refuses past slots and would mail each resident."""
-    random = Random(5)
+    random = Random(7)
     await seed_training_closure(session)
     bookings_by_counter_name = {}
     for name, department, room, minutes, hours, bring_text, matters in COUNTERS:

@@ -1,5 +1,4 @@
-import { NativeSelect, NumberInput, SimpleGrid, Switch, Textarea, TextInput } from '@mantine/core';
-import { useQuery } from '@tanstack/react-query';
+import { NumberInput, SimpleGrid, Switch, Textarea, TextInput } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,8 +9,8 @@ import {
   previewCounterUpdate,
   updateCounter,
 } from '../../api/generated';
-import { listAdminDepartmentsOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { zCounterUpdate } from '../../api/generated/zod.gen';
+import { DepartmentSelect } from '../../components/form/DepartmentSelect';
 import { EditPage } from '../../components/form/EditPage';
 import { pickSchemaFields } from '../../components/form/formValues';
 import { Section } from '../../components/Section';
@@ -23,7 +22,6 @@ const NUMBER_FIELDS = ['slotMinutes', 'horizonDays', 'minNoticeMinutes'] as cons
 
 export function CounterEditPage(): ReactElement {
   const { t } = useTranslation('appointments');
-  const departments = useQuery(listAdminDepartmentsOptions()).data?.items ?? [];
 
   return (
     <EditPage
@@ -75,14 +73,7 @@ export function CounterEditPage(): ReactElement {
           <Section>
             <TextInput label={t('counters.name')} {...form.getInputProps('name')} />
             <SimpleGrid cols={{ sm: 2 }} spacing="sm">
-              <NativeSelect
-                label={t('counters.department')}
-                data={[
-                  { value: '', label: t('choose') },
-                  ...departments.map(({ id, name }) => ({ value: id, label: name })),
-                ]}
-                {...form.getInputProps('departmentId')}
-              />
+              <DepartmentSelect {...form.getInputProps('departmentId')} />
               <TextInput label={t('counters.roomLabel')} {...form.getInputProps('room')} />
             </SimpleGrid>
             <Textarea

@@ -26,40 +26,41 @@ export function WeeklyHoursInput({ form }: { form: FormFields }): ReactElement {
     const newPeriod = { weekday, ...(indexes.length === 0 ? MORNING : AFTERNOON) };
 
     return (
-      <Group key={weekday} role="group" aria-label={day} gap="xs" mih={36}>
-        <Text w={92} fw={500} tt="capitalize">
+      <Group key={weekday} role="group" aria-label={day} gap="xs" mih={36} wrap="nowrap">
+        <Text w={92} flex="none" fw={500} tt="capitalize">
           {day}
         </Text>
-        {indexes.map((index) => (
-          <Group key={index} gap={4} wrap="nowrap" align="baseline">
-            <TextInput
-              type="time"
-              aria-label={t('hours.opensAt', { day })}
-              {...form.getInputProps(`weeklyHours.${index}.opensAt`)}
-            />
-            <span aria-hidden>–</span>
-            <TextInput
-              type="time"
-              aria-label={t('hours.closesAt', { day })}
-              {...form.getInputProps(`weeklyHours.${index}.closesAt`)}
-            />
-            <ActionIcon
-              variant="subtle"
-              color="gray"
-              radius="xl"
-              aria-label={t('hours.remove', { day })}
-              onClick={() => onChange(periods.filter((_, other) => other !== index))}
-            >
-              <IoClose aria-hidden />
-            </ActionIcon>
-          </Group>
-        ))}
-        {indexes.length === 0 && <Text c="dimmed">{t('hours.closed')}</Text>}
+        <Group gap="xs" flex={1}>
+          {indexes.map((index) => (
+            <Group key={index} gap={4} wrap="nowrap" align="baseline">
+              <TextInput
+                type="time"
+                aria-label={t('hours.opensAt', { day })}
+                {...form.getInputProps(`weeklyHours.${index}.opensAt`)}
+              />
+              <span aria-hidden>–</span>
+              <TextInput
+                type="time"
+                aria-label={t('hours.closesAt', { day })}
+                {...form.getInputProps(`weeklyHours.${index}.closesAt`)}
+              />
+              <ActionIcon
+                variant="subtle"
+                color="gray"
+                radius="xl"
+                aria-label={t('hours.remove', { day })}
+                onClick={() => onChange(periods.filter((_, other) => other !== index))}
+              >
+                <IoClose aria-hidden />
+              </ActionIcon>
+            </Group>
+          ))}
+          {indexes.length === 0 && <Text c="dimmed">{t('hours.closed')}</Text>}
+        </Group>
         <ActionIcon
           variant="light"
           radius="xl"
           size={32}
-          ml="auto"
           aria-label={t('hours.add', { day })}
           onClick={() => onChange([...periods, newPeriod])}
         >

@@ -1,0 +1,73 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+
+import type { AppointmentRead } from '../../api/generated';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { playSuccessHaptic } from '../../components/haptics';
+import { Icon } from '../../components/Icon';
+import { Screen } from '../../components/Screen';
+import { ScreenTitle } from '../../components/ScreenTitle';
+import { requestReminderPermission } from '../../sync/reminders';
+import { createStyles, RADIUS, SPACING } from '../../theme';
+import { AddToCalendarButton, AppointmentTicket, BringCard } from './AppointmentTicket';
+
+export function ConfirmationStep({ appointment }: { appointment: AppointmentRead }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const hasEmail = appointment.contact.includes('@');
+
+  useEffect(() => {
+    playSuccessHaptic();
+    // With the permission, the reminder reconciler schedules the evening before by itself.
+    void requestReminderPermission();
+  }, []);
+
+  return (
+    <Screen
+      footer={
+        <>
+          <AddToCalendarButton appointment={appointment} />
+          <Button
+            title={t('common.done')}
+            onPress={() => navigation.dispatch(StackActions.popTo('Appointments'))}
+          />
+        </>
+      }
+    >
+      <View style={styles.header}>
+        <Animated.View entering={ZoomIn} style={styles.tick}>
+          <Icon name="checkmark" size={44} color="primary" />
+        </Animated.View>
+        <ScreenTitle title={t('appointments.confirmation.title')} isCentered />
+        <AppText variant="secondary" color="foregroundMuted" isCentered>
+          {t(hasEmail ? 'appointments.confirmation.mailed' : 'appointments.confirmation.saved')}
+        </AppText>
+      </View>
+      <AppointmentTicket appointment={appointment} />
+      <BringCard text={appointment.counter.bringText} />
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ colors, outline }) => ({
+  header: {
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingTop: SPACING.xl,
+    paddingBottom: SPACING.md,
+  },
+  tick: {
+    width: 84,
+    height: 84,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.primaryContainer,
+    ...outline,
+  },
+}));
