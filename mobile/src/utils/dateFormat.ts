@@ -22,6 +22,7 @@ const DAY_PATTERNS = {
   short: { en: 'EEE d MMM', cs: 'EEEEEE d. M.' },
   /** 12 May */
   dayMonth: { en: 'd MMMM', cs: 'd. MMMM' },
+  dayMonthShort: { en: 'd MMM', cs: 'd. M.' },
   /** 12 May 2027 */
   withYear: { en: 'd MMMM yyyy', cs: 'd. MMMM yyyy' },
   weekday: { en: 'EEEE', cs: 'EEEE' },

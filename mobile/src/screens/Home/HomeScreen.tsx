@@ -1,14 +1,65 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { getHomeOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { useNow } from '../../components/hooks/useNow';
+import { IconButton } from '../../components/IconButton';
+import { InboxButton } from '../../components/InboxButton';
+import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
+import { Skeleton, SkeletonBlock, SkeletonRows } from '../../components/Skeleton';
 import { SosButton } from '../../components/SosButton';
-import { useDistrictStore } from '../../storage/districtStore';
+import { saveDistrict, useDistrictStore } from '../../storage/districtStore';
+import { capitalizeText, formatDay } from '../../utils/dateFormat';
+import { getDistrictDay } from '../../utils/districtTime';
+import { HomeContent } from './HomeContent';
+import { Shortcuts } from './Shortcuts';
+
+function HomeSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={92} />
+      <SkeletonBlock height={158} />
+      <SkeletonRows rowCount={4} />
+    </Skeleton>
+  );
+}
 
 export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
   const districtName = useDistrictStore((district) => district.name);
+  const homeQuery = useQuery(getHomeOptions());
+  const servedDistrict = homeQuery.data?.district;
+
+  useEffect(() => {
+    if (servedDistrict) saveDistrict(servedDistrict);
+  }, [servedDistrict]);
+
   return (
-    <Screen title={districtName} actions={<SosButton />}>
-      {null}
+    <Screen
+      title={districtName}
+      caption={capitalizeText(formatDay(getDistrictDay(now), 'long'))}
+      actions={
+        <>
+          <IconButton
+            icon="search"
+            label={t('home.search')}
+            onPress={() => navigation.navigate('Search')}
+          />
+          <InboxButton />
+          <SosButton />
+        </>
+      }
+      onRefresh={homeQuery.refetch}
+    >
+      {!homeQuery.data && <Shortcuts />}
+      <QueryBoundary query={homeQuery} skeleton={<HomeSkeleton />}>
+        {(home) => <HomeContent home={home} now={now} onRetry={homeQuery.refetch} />}
+      </QueryBoundary>
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
+import { ForecastScreen } from './ForecastScreen';
 import { HomeScreen } from './HomeScreen';
 
 export const homeTab = { Home: { screen: HomeScreen, linking: '' } };
-export const homeScreens = {};
+export const homeScreens = { Forecast: { screen: ForecastScreen, linking: 'weather' } };

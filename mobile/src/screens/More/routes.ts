@@ -1,2 +1,7 @@
-export const moreScreens = {};
-export const moreTab = {};
+import { DisplaySettingsScreen } from './DisplaySettingsScreen';
+import { MoreScreen } from './MoreScreen';
+
+export const moreTab = { More: { screen: MoreScreen, linking: 'more' } };
+export const moreScreens = {
+  DisplaySettings: { screen: DisplaySettingsScreen, linking: 'display' },
+};

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { EventRead } from '../../api/generated';
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { CoverImage } from '../../components/CoverImage';
+import { EVENT_APPEARANCE } from '../../components/eventAppearance';
+import { ListRow } from '../../components/ListRow';
+import { DateTile } from '../../components/Tiles';
+import { Touchable } from '../../components/Touchable';
+import { SPACING } from '../../theme';
+import {
+  formatEventHours,
+  formatEventPeriod,
+  formatEventStart,
+  getEventDays,
+} from '../../utils/eventTime';
+import { joinDetails, joinSpokenParts } from '../../utils/text';
+
+type EventRowProps = { event: EventRead; now: Date; isFeatured?: boolean };
+
+export function EventBadge({ event }: { event: EventRead }): ReactElement {
+  const { t } = useTranslation();
+  const { icon, tone } = EVENT_APPEARANCE[event.category];
+  return event.isCancelled ? (
+    <Badge title={t('events.cancelled')} icon="close-circle" tone="error" />
+  ) : (
+    <Badge title={t(`events.categories.${event.category}`)} icon={icon} tone={tone} />
+  );
+}
+
+export const EventRow = memo(function EventRow({
+  event,
+  now,
+  isFeatured,
+}: EventRowProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const category = t(`events.categories.${event.category}`);
+  const label = joinSpokenParts(
+    event.title,
+    event.isCancelled && t('events.cancelled'),
+    formatEventPeriod(event, now, 'long'),
+    event.venueName,
+    category,
+  );
+  const openEvent = (): void => navigation.navigate('EventDetail', { id: event.id });
+
+  if (isFeatured) {
+    return (
+      <Touchable label={label} onPress={openEvent}>
+        <CoverImage
+          artwork={EVENT_APPEARANCE[event.category].artwork}
+          imageUrl={event.imageUrl}
+          style={styles.cover}
+        />
+        <View style={styles.texts}>
+          <View style={styles.titleRow}>
+            <AppText variant="button">{event.title}</AppText>
+            <EventBadge event={event} />
+          </View>
+          <AppText variant="secondary" color="foregroundMuted">
+            {joinDetails(formatEventStart(event, now), event.venueName)}
+          </AppText>
+        </View>
+      </Touchable>
+    );
+  }
+
+  return (
+    <ListRow
+      title={event.title}
+      subtitle={joinDetails(category, formatEventHours(event), event.venueName)}
+      label={label}
+      leading={<DateTile day={getEventDays(event).firstDay} />}
+      onPress={openEvent}
+    >
+      {event.isCancelled && <EventBadge event={event} />}
+    </ListRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  cover: { height: 150 },
+  texts: { gap: 2, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md + 2 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
+});
