@@ -31,7 +31,7 @@ import {
   hasEventEnded,
 } from '../../utils/eventTime';
 import { AttendanceAction } from './AttendanceAction';
-import { EventBadge } from './EventRow';
+import { EventBadge } from '../../components/EventRow';
 
 function addEventToCalendar(event: EventRead): void {
   addCalendarEvent({

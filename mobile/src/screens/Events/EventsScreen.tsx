@@ -23,7 +23,7 @@ import { hasEventEnded } from '../../utils/eventTime';
 import { buildSearchIndex, queryIndex } from '../../utils/searchIndex';
 import { EventFilterBar } from './EventFilterBar';
 import { hasActiveFilters, matchesFilters, NO_FILTERS } from './eventFilters';
-import { EventRow } from './EventRow';
+import { EventRow } from '../../components/EventRow';
 import { groupUpcomingEvents } from './eventSections';
 
 type UpcomingEventListProps = { events: EventRead[]; onRefresh: () => Promise<unknown> };

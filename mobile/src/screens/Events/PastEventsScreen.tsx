@@ -13,7 +13,7 @@ import { Screen } from '../../components/Screen';
 import { getDistrictDay } from '../../utils/districtTime';
 import { EventFilterBar } from './EventFilterBar';
 import { hasActiveFilters, NO_FILTERS } from './eventFilters';
-import { EventRow } from './EventRow';
+import { EventRow } from '../../components/EventRow';
 import { groupPastEvents } from './eventSections';
 
 export function PastEventsScreen(): ReactElement {

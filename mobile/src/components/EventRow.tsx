@@ -3,22 +3,22 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { EventRead } from '../../api/generated';
-import { AppText } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
-import { CoverImage } from '../../components/CoverImage';
-import { EVENT_APPEARANCE } from '../../components/eventAppearance';
-import { ListRow } from '../../components/ListRow';
-import { DateTile } from '../../components/Tiles';
-import { Touchable } from '../../components/Touchable';
-import { SPACING } from '../../theme';
+import type { EventRead } from '../api/generated';
+import { AppText } from './AppText';
+import { Badge } from './Badge';
+import { CoverImage } from './CoverImage';
+import { EVENT_APPEARANCE } from './eventAppearance';
+import { ListRow } from './ListRow';
+import { DateTile } from './Tiles';
+import { Touchable } from './Touchable';
+import { SPACING } from '../theme';
 import {
   formatEventHours,
   formatEventPeriod,
   formatEventStart,
   getEventDays,
-} from '../../utils/eventTime';
-import { joinDetails, joinSpokenParts } from '../../utils/text';
+} from '../utils/eventTime';
+import { joinDetails, joinSpokenParts } from '../utils/text';
 
 type EventRowProps = { event: EventRead; now: Date; isFeatured?: boolean };
 
