@@ -1,1 +1,6 @@
-export { createFakeMap as createPreviewMap } from '../standIns/map';
+import type { MapAdapter } from '../../../mobile/src/platform/map';
+import { SchematicMapView } from './schematicMap/SchematicMapView';
+
+export function createPreviewMap(): MapAdapter {
+  return { isAvailable: true, MapView: SchematicMapView };
+}

@@ -1,6 +1,6 @@
 .frame {
-  --map-land: light-dark(#e8ebe3, #1c2120);
-  --map-road: light-dark(#ffffff, #363d39);
+  --map-land: #e8ebe3;
+  --map-road: #ffffff;
 
   position: relative;
   flex: none;
@@ -9,6 +9,11 @@
   overflow: hidden;
   border-radius: 20px;
   background: var(--map-land);
+}
+
+:global([data-mantine-color-scheme='dark']) .frame {
+  --map-land: #1c2120;
+  --map-road: #363d39;
 }
 
 .frame:has(.map:focus-visible) {

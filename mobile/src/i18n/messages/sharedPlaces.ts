@@ -1,3 +1,48 @@
 import { defineMessages } from '../defineMessages';
 
-export const sharedPlaces = defineMessages({ en: {}, cs: {} });
+export const sharedPlaces = defineMessages({
+  en: {
+    shareTitle: 'Share a place',
+    intro:
+      'Know a spot worth seeing? Once the office approves it, everyone finds it on the map. Nobody sees who shared it.',
+    name: 'Name of the place',
+    description: 'What makes it interesting?',
+    locationRequired: 'Say where the place is.',
+    streetRequired:
+      'We cannot place this address. Type a street of the district, or pick the spot on the map.',
+    send: 'Send for approval',
+    sent: 'Thank you. The office will look at your place.',
+    myTitle: 'My places',
+    emptyTitle: 'No places shared yet',
+    emptyMessage: 'A view, a tree, a quiet bench: show your neighbours a place that you like.',
+    statuses: { pending: 'Pending', approved: 'On the map', rejected: 'Not approved' },
+    pendingNote: 'It appears on the map once the office approves it.',
+    reason: 'Reason: {{reason}}',
+    deleteLabel: 'Delete {{name}}',
+    deleteTitle: 'Delete “{{name}}”?',
+    deleteMessage: 'The place and its photo are removed for everyone. This cannot be undone.',
+    deleted: 'The place is deleted',
+  },
+  cs: {
+    shareTitle: 'Sdílet místo',
+    intro:
+      'Znáte místo, které stojí za vidění? Až ho úřad schválí, najdou ho všichni na mapě. Nikdo neuvidí, kdo ho sdílel.',
+    name: 'Název místa',
+    description: 'Čím je zajímavé?',
+    locationRequired: 'Uveďte, kde místo je.',
+    streetRequired:
+      'Tuto adresu neumíme najít. Napište ulici v městské části, nebo vyberte místo na mapě.',
+    send: 'Odeslat ke schválení',
+    sent: 'Děkujeme. Úřad se na vaše místo podívá.',
+    myTitle: 'Moje místa',
+    emptyTitle: 'Zatím jste nic nesdíleli',
+    emptyMessage: 'Vyhlídka, strom, klidná lavička: ukažte sousedům místo, které máte rádi.',
+    statuses: { pending: 'Čeká na schválení', approved: 'Na mapě', rejected: 'Neschváleno' },
+    pendingNote: 'Na mapě se objeví, až ho úřad schválí.',
+    reason: 'Důvod: {{reason}}',
+    deleteLabel: 'Smazat {{name}}',
+    deleteTitle: 'Smazat „{{name}}“?',
+    deleteMessage: 'Místo i jeho fotka zmizí všem. Tento krok nelze vrátit.',
+    deleted: 'Místo je smazáno',
+  },
+});

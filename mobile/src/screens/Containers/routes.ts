@@ -1,1 +1,5 @@
-export const containersScreens = {};
+import { ContainersScreen } from './ContainersScreen';
+
+export const containersScreens = {
+  Containers: { screen: ContainersScreen, linking: 'containers' },
+};

@@ -1,0 +1,68 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { Chip } from '../../components/Chip';
+import { IconButton } from '../../components/IconButton';
+import { PLACE_APPEARANCES, PLACE_TYPES } from '../../components/places/placeAppearance';
+import { SPACING } from '../../theme';
+import { toggleLayer, useFilterStore } from './filterStore';
+import { LayerSheet } from './LayerSheet';
+
+/** A toggle for each layer, and the button that opens all filters. It ends at the screen's edge. */
+export function LayerControls({
+  controlStyle,
+}: {
+  controlStyle?: StyleProp<ViewStyle>;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { layers, wasteTypes } = useFilterStore();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const wasteFilterCount = layers.includes('collection_point') ? wasteTypes.length : 0;
+
+  return (
+    <View style={styles.controls}>
+      <IconButton
+        icon="layers"
+        label={
+          wasteFilterCount > 0
+            ? t('map.layersWithFilters', { filterCount: wasteFilterCount })
+            : t('map.layersTitle')
+        }
+        badgeCount={wasteFilterCount}
+        onPress={() => setIsSheetOpen(true)}
+        style={controlStyle}
+      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.chips}
+      >
+        {PLACE_TYPES.map((layer) => (
+          <Chip
+            key={layer}
+            role="checkbox"
+            icon={PLACE_APPEARANCES[layer].icon}
+            title={t(`map.layers.${layer}`)}
+            isSelected={layers.includes(layer)}
+            onPress={() => toggleLayer(layer)}
+            style={controlStyle}
+          />
+        ))}
+      </ScrollView>
+      <LayerSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginVertical: -SPACING.sm,
+    marginRight: -SPACING.lg,
+  },
+  // The vertical padding keeps the chips' shadows from being clipped.
+  chips: { gap: SPACING.sm, padding: SPACING.sm, paddingRight: SPACING.lg },
+});
