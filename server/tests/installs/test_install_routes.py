@@ -50,8 +50,11 @@ async def test_erase_leaves_no_name_contact_or_install_hash_in_any_table(
     administrator = await create_staff_client("administrator")
     records = (await resident.get(INSTALL_URL)).json()
     for path, body in (
-        (f"appointments/{records['appointments'][0]['id']}/cancel", {"reason": "Staff illness"}),
-        (f"shared-places/{records['sharedPlaces'][0]['id']}/approve", None),
+        (
+            f"appointments/{records['appointments'][0]['id']}/cancellation",
+            {"reason": "Staff illness"},
+        ),
+        (f"shared-places/{records['sharedPlaces'][0]['id']}/approval", None),
     ):
         (await administrator.post(f"/api/v1/admin/{path}", json=body)).raise_for_status()
     personal_values = (NAME, NORMALIZED_NAME, CONTACT, resident.install_hash)
