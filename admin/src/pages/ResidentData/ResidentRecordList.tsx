@@ -1,4 +1,4 @@
-import { Button, Group, Stack, Text, Title } from '@mantine/core';
+import { Button, Group, Stack, Title } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,8 +15,7 @@ import {
 import { eraseResidentRecords, type ResidentRecords } from '../../api/generated';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { EmptyState } from '../../components/EmptyState';
-import { IconTile } from '../../components/IconTile';
-import { Section } from '../../components/Section';
+import { ListRow, RowList } from '../../components/list/ListRow';
 import { showSuccess } from '../../components/toasts';
 import { useDistrictTime } from '../../hooks/useDistrictTime';
 
@@ -26,23 +25,15 @@ type GroupProps = { title: string; icon: IconType; summaries: RecordSummary[] };
 function RecordGroup({ title, icon, summaries }: GroupProps): ReactElement | null {
   if (summaries.length === 0) return null;
   return (
-    <Stack gap="xs" mt="xs">
+    <Stack gap="xs">
       <Title order={3} size="md" c="dimmed">
         {title}
       </Title>
-      {summaries.map((summary) => (
-        <Group key={summary.id} gap="sm" wrap="nowrap">
-          <IconTile icon={icon} />
-          <Stack gap={0} miw={0}>
-            <Text fw={500} truncate>
-              {summary.title}
-            </Text>
-            <Text size="sm" c="dimmed" truncate>
-              {summary.details}
-            </Text>
-          </Stack>
-        </Group>
-      ))}
+      <RowList>
+        {summaries.map((summary) => (
+          <ListRow key={summary.id} icon={icon} title={summary.title} subtitle={summary.details} />
+        ))}
+      </RowList>
     </Stack>
   );
 }
@@ -70,15 +61,15 @@ export function ResidentRecordList({ contact, records, onErased }: Props): React
   const exportJson = JSON.stringify({ contact, ...records }, null, 2);
 
   return (
-    <Section
-      title={t('resultTitle', { contact })}
-      actions={
+    <Stack>
+      <Group justify="space-between">
+        <Title order={2}>{t('resultTitle', { contact })}</Title>
         <Group gap="xs">
           <Button
             component="a"
             href={`data:application/json;charset=utf-8,${encodeURIComponent(exportJson)}`}
             download="resident-records.json"
-            variant="light"
+            variant="default"
             leftSection={<IoDownloadOutline aria-hidden />}
           >
             {t('export')}
@@ -92,8 +83,7 @@ export function ResidentRecordList({ contact, records, onErased }: Props): React
             {t('erase')}
           </Button>
         </Group>
-      }
-    >
+      </Group>
       <RecordGroup
         title={t('appointments', { total: appointments.length })}
         icon={IoTime}
@@ -132,6 +122,6 @@ export function ResidentRecordList({ contact, records, onErased }: Props): React
           {t('confirmText')}
         </ConfirmDialog>
       )}
-    </Section>
+    </Stack>
   );
 }
