@@ -1,1 +1,5 @@
-export const alertsScreens = {};
+import { AlertDetailScreen } from './AlertDetailScreen';
+
+export const alertsScreens = {
+  AlertDetail: { screen: AlertDetailScreen, linking: 'alerts/:id' },
+};

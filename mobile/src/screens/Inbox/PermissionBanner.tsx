@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../components/Banner';
+import { openAppSettings } from '../../components/deviceActions';
+import type { PermissionState } from './useNotificationPermission';
+
+export function PermissionBanner({
+  permission,
+  requestPermission,
+}: PermissionState): ReactElement | null {
+  const { t } = useTranslation();
+  if (permission === undefined || permission === 'granted') return null;
+  const isDenied = permission === 'denied';
+
+  return (
+    <Banner
+      icon={isDenied ? 'notifications-off' : 'notifications'}
+      tone={isDenied ? 'warning' : 'info'}
+      title={t(`notifications.permission.${permission}.title`)}
+      message={t(`notifications.permission.${permission}.message`)}
+      actionTitle={t(`notifications.permission.${permission}.action`)}
+      onPress={isDenied ? openAppSettings : requestPermission}
+    />
+  );
+}

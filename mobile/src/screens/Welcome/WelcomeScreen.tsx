@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button, TextButton } from '../../components/Button';
+import { ListGroup } from '../../components/Card';
+import { CoverImage } from '../../components/CoverImage';
+import { TopicSwitches } from '../../components/notifications/TopicSwitches';
+import { SavedStreetRow } from '../../components/SavedStreetRow';
+import { Screen } from '../../components/Screen';
+import { ScreenTitle } from '../../components/ScreenTitle';
+import { SectionHeader } from '../../components/SectionHeader';
+import { getPlatformAdapters } from '../../platform';
+import { useDistrictStore } from '../../storage/districtStore';
+import { useSettingsStore } from '../../storage/settingsStore';
+import { RADIUS, SPACING } from '../../theme';
+
+function leaveWelcome(): void {
+  useSettingsStore.setState({ hasCompletedWelcome: true });
+}
+
+/** The one moment of the first run that asks for a permission: the user has just chosen topics. */
+function confirmChoices(): void {
+  leaveWelcome();
+  if (useSettingsStore.getState().topics.length === 0) return;
+  void getPlatformAdapters().localNotifications.requestPermission();
+}
+
+export function WelcomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const districtName = useDistrictStore((district) => district.name);
+
+  return (
+    <Screen footer={<Button title={t('welcome.continue')} onPress={confirmChoices} />}>
+      <View style={styles.topRow}>
+        <CoverImage
+          artwork={{ icon: 'leaf', palette: 'green' }}
+          iconSize={26}
+          style={styles.artwork}
+        />
+        <TextButton title={t('welcome.skip')} onPress={leaveWelcome} />
+      </View>
+      <View style={styles.introduction}>
+        <ScreenTitle title={t('welcome.title', { district: districtName })} />
+        <AppText color="foregroundMuted">{t('welcome.message')}</AppText>
+      </View>
+      <ListGroup>
+        <SavedStreetRow />
+      </ListGroup>
+      <SectionHeader title={t('welcome.topicsTitle')} />
+      <TopicSwitches />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  topRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  artwork: { width: 56, height: 56, borderRadius: RADIUS.button },
+  introduction: { gap: SPACING.xs },
+});

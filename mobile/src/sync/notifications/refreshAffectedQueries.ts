@@ -1,0 +1,30 @@
+import type * as sdk from '../../api/generated/sdk.gen';
+import { getHomeOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { queryClient, refreshQuery } from '../../api/queryClient';
+import type { PushMessage } from '../../platform/push';
+import { isEmergency } from '../../utils/pushMessages';
+
+/** By the first segment of a message's path. */
+const OPERATIONS_BY_AREA: Partial<Record<string, (keyof typeof sdk)[]>> = {
+  news: ['getHome', 'listNews'],
+  events: ['getHome', 'listEvents'],
+  notices: ['listNotices'],
+  cleaning: ['listCleaningSlots'],
+  reports: ['listOwnReports', 'listFollowedReports', 'getOwnReport'],
+  appointments: ['listAppointments'],
+  'my-places': ['listOwnSharedPlaces', 'listPlaces'],
+};
+
+/** Never rejects: a screen whose query could not be refreshed says so itself. */
+export async function refreshAffectedQueries(messages: PushMessage[]): Promise<void> {
+  const areas = messages.map((message) => message.path.split('/')[0] ?? '');
+  const operations = new Set(areas.flatMap((area) => OPERATIONS_BY_AREA[area] ?? []));
+  await Promise.allSettled([
+    // Unmounted queries too: reminders and the offline cache are built from them.
+    ...Array.from(operations, (operation) =>
+      queryClient.invalidateQueries({ queryKey: [{ _id: operation }], refetchType: 'all' }),
+    ),
+    // Loaded even in a background run, so that the alert opens if the network fails afterwards.
+    messages.some(isEmergency) && refreshQuery(getHomeOptions()),
+  ]);
+}
