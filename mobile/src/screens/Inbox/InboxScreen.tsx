@@ -16,7 +16,6 @@ import { formatRelativeDay } from '../../utils/dateFormat';
 import { getDistrictDay } from '../../utils/districtTime';
 import { InboxRow } from './InboxRow';
 import { PermissionBanner } from './PermissionBanner';
-import { useNotificationPermission } from './useNotificationPermission';
 
 function groupEntriesByDay(entries: InboxEntry[], now: Date): ListSection<InboxEntry>[] {
   const entriesByDay = new Map<string, InboxEntry[]>();
@@ -39,7 +38,6 @@ export function InboxScreen(): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
   const entries = useInboxEntries();
-  const permissionState = useNotificationPermission();
   const openSettings = (): void => navigation.navigate('NotificationSettings');
 
   const handleMarkAllRead = (): void => {
@@ -68,9 +66,7 @@ export function InboxScreen(): ReactElement {
         sections={groupEntriesByDay(entries, now)}
         getKey={(entry) => entry.id}
         renderRow={(entry) => <InboxRow entry={entry} />}
-        header={
-          permissionState.permission !== 'granted' && <PermissionBanner {...permissionState} />
-        }
+        header={<PermissionBanner />}
         onRefresh={refreshInbox}
         emptyState={
           <EmptyState

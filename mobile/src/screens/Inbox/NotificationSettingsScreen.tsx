@@ -7,17 +7,16 @@ import { TopicSwitches } from '../../components/notifications/TopicSwitches';
 import { SavedStreetRow } from '../../components/SavedStreetRow';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
+import { requestReminderPermission } from '../../sync/reminders';
 import { PermissionBanner } from './PermissionBanner';
-import { useNotificationPermission } from './useNotificationPermission';
 
 export function NotificationSettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const permissionState = useNotificationPermission();
 
   return (
     <Screen title={t('notifications.title')}>
-      <PermissionBanner {...permissionState} />
-      <TopicSwitches onTurnOn={permissionState.requestPermission} />
+      <PermissionBanner />
+      <TopicSwitches onTurnOn={requestReminderPermission} />
       <AppText variant="secondary" color="foregroundMuted">
         {t('notifications.deliveryNote')}
       </AppText>

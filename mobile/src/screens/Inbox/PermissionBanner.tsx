@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { openAppSettings } from '../../components/deviceActions';
-import type { PermissionState } from './useNotificationPermission';
+import {
+  requestReminderPermission,
+  useReminderPermissionStore,
+} from '../../sync/reminders/reminderPermission';
 
-export function PermissionBanner({
-  permission,
-  requestPermission,
-}: PermissionState): ReactElement | null {
+/** Messages and reminders share one permission, which is read again on each return to the app. */
+export function PermissionBanner(): ReactElement | null {
   const { t } = useTranslation();
+  const { permission } = useReminderPermissionStore();
   if (permission === undefined || permission === 'granted') return null;
   const isDenied = permission === 'denied';
 
@@ -20,7 +22,7 @@ export function PermissionBanner({
       title={t(`notifications.permission.${permission}.title`)}
       message={t(`notifications.permission.${permission}.message`)}
       actionTitle={t(`notifications.permission.${permission}.action`)}
-      onPress={isDenied ? openAppSettings : requestPermission}
+      onPress={isDenied ? openAppSettings : requestReminderPermission}
     />
   );
 }

@@ -11,9 +11,9 @@ import { SavedStreetRow } from '../../components/SavedStreetRow';
 import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { SectionHeader } from '../../components/SectionHeader';
-import { getPlatformAdapters } from '../../platform';
 import { useDistrictStore } from '../../storage/districtStore';
 import { useSettingsStore } from '../../storage/settingsStore';
+import { requestReminderPermission } from '../../sync/reminders';
 import { RADIUS, SPACING } from '../../theme';
 
 function leaveWelcome(): void {
@@ -24,7 +24,7 @@ function leaveWelcome(): void {
 function confirmChoices(): void {
   leaveWelcome();
   if (useSettingsStore.getState().topics.length === 0) return;
-  void getPlatformAdapters().localNotifications.requestPermission();
+  void requestReminderPermission();
 }
 
 export function WelcomeScreen(): ReactElement {
