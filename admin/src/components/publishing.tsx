@@ -1,5 +1,5 @@
 import { Switch } from '@mantine/core';
-import type { ReactElement } from 'react';
+import { useState, type ChangeEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoCheckmarkCircle, IoCreate, IoTime } from 'react-icons/io5';
 
@@ -49,18 +49,30 @@ export function PublishingFilter(props: {
 export function PublishingFields(props: { form: FormFields; canNotify?: boolean }): ReactElement {
   const { form, canNotify = true } = props;
   const { t } = useTranslation();
+  const draftProps = form.getInputProps('isDraft', { type: 'checkbox' });
+  const publishedAtProps = form.getInputProps('publishedAt');
+  const [wasDraft] = useState<boolean>(draftProps.checked);
+
+  function changeDraft(event: ChangeEvent<HTMLInputElement>): void {
+    draftProps.onChange(event);
+    // A draft from last week would otherwise be published below this week's items.
+    if (wasDraft && !event.currentTarget.checked && new Date(publishedAtProps.value) < new Date()) {
+      publishedAtProps.onChange(new Date().toISOString());
+    }
+  }
 
   return (
     <Section title={t('publishing.title')}>
       <DateTimeInput
         label={t('publishing.publishedAt')}
         description={t('publishing.publishedAtHint')}
-        {...form.getInputProps('publishedAt')}
+        {...publishedAtProps}
       />
       <Switch
         label={t('publishing.isDraft')}
         description={t('publishing.isDraftHint')}
-        {...form.getInputProps('isDraft', { type: 'checkbox' })}
+        {...draftProps}
+        onChange={changeDraft}
       />
       {canNotify && (
         <Switch

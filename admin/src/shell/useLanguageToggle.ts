@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-const LANGUAGE_NAMES = { en: 'English', cs: 'Čeština' };
+import { LANGUAGE_NAMES } from '../i18n/languages';
 
 /** Returns the props of a button that switches to the other language. */
 export function useLanguageToggle(): { lang: string; children: string; onClick: () => void } {

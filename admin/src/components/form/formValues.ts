@@ -9,19 +9,21 @@ function unwrapSchema(schema: z.core.$ZodType): z.core.$ZodType {
   return isWrapper ? unwrapSchema(schema.unwrap()) : schema;
 }
 
-/** Turns an empty input into null wherever `schema` allows null, at any depth. */
-export function convertBlanksToNull(schema: z.core.$ZodType, value: unknown): unknown {
-  if (typeof value === 'string') {
-    return value.trim() === '' && z.safeParse(schema, null).success ? null : value;
-  }
+/** Converts what inputs report to `schema`'s types, at any depth: a blank to null, if allowed. */
+export function convertInputValues(schema: z.core.$ZodType, value: unknown): unknown {
   const innerSchema = unwrapSchema(schema);
+  if (typeof value === 'string') {
+    if (value.trim() === '') return z.safeParse(schema, null).success ? null : '';
+    // Mantine's NumberInput reports a number with trailing zeros ("1.50") as a string.
+    return innerSchema instanceof z.ZodNumber ? Number(value) : value;
+  }
   if (innerSchema instanceof z.ZodArray && Array.isArray(value)) {
-    return value.map((element) => convertBlanksToNull(innerSchema.element, element));
+    return value.map((element) => convertInputValues(innerSchema.element, element));
   }
   if (innerSchema instanceof z.ZodObject && value instanceof Object) {
     const entries = Object.entries(value).map(([key, fieldValue]) => [
       key,
-      convertBlanksToNull(innerSchema.shape[key] ?? z.never(), fieldValue),
+      convertInputValues(innerSchema.shape[key] ?? z.never(), fieldValue),
     ]);
     return Object.fromEntries(entries);
   }
@@ -54,7 +56,7 @@ function describeIssue(issue: z.core.$ZodRawIssue): string {
 
 /** Returns a message for each invalid field, by its dotted path. */
 export function validateFormValues(schema: z.ZodType, values: unknown): Record<string, string> {
-  const result = schema.safeParse(convertBlanksToNull(schema, values), { error: describeIssue });
+  const result = schema.safeParse(convertInputValues(schema, values), { error: describeIssue });
   const issues = result.error?.issues ?? [];
   return Object.fromEntries(issues.map((issue) => [issue.path.join('.'), issue.message]));
 }

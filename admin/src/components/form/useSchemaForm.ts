@@ -4,7 +4,7 @@ import type { SyntheticEvent } from 'react';
 import type * as z from 'zod';
 
 import { getProblem } from '../../api/problems';
-import { convertBlanksToNull, validateFormValues } from './formValues';
+import { convertInputValues, validateFormValues } from './formValues';
 
 /** What a group of fields needs from any form that has them. */
 export type FormFields = Pick<UseFormReturnType<Record<string, unknown>>, 'getInputProps'>;
@@ -44,7 +44,7 @@ export function useSchemaForm<Schema extends z.ZodObject, Result>(
 
   const mutation = useMutation({
     mutationFn: (values: z.output<Schema>) =>
-      onSubmit(schema.parse(convertBlanksToNull(schema, values))),
+      onSubmit(schema.parse(convertInputValues(schema, values))),
     onSuccess: (result) => onSuccess?.(result),
     onError: (error) => {
       const fieldErrors = getProblem(error)?.errors ?? {};
