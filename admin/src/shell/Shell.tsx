@@ -42,7 +42,7 @@ export function Shell({ areas }: { areas: Area[] }): ReactElement {
       <main ref={mainRef} tabIndex={-1} className={classes.main}>
         <Outlet />
       </main>
-      <ScrollRestoration getKey={(location) => location.pathname} />
+      <ScrollRestoration />
     </div>
   );
 }

@@ -1,9 +1,12 @@
+from datetime import timedelta
+from uuid import UUID
+
 from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.testing.commands import CommandValues
-from tilia.staff import service
-from tilia.staff.models import StaffSession
+from tilia.staff import service, tokens
+from tilia.staff.models import PasswordToken, StaffSession
 from tilia.staff.schemas import StaffMemberRead, StaffMemberWrite
 
 
@@ -16,3 +19,8 @@ async def create_staff_member(session: AsyncSession, values: CommandValues) -> S
 
 async def end_staff_sessions(session: AsyncSession, _values: CommandValues) -> None:
     await session.execute(delete(StaffSession))
+
+
+async def issue_password_token(session: AsyncSession, values: CommandValues) -> str:
+    staff_id = UUID(values["staffId"])
+    return await tokens.issue_token(session, PasswordToken, staff_id, timedelta(hours=1))

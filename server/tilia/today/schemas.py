@@ -10,4 +10,5 @@ class TodayRead(ApiModel):
     appointment_count: int
     pending_place_count: int
     undelivered_mail_count: int
+    failing_feed_count: int
     is_forecast_stale: bool

@@ -33,7 +33,13 @@ export function FormDialog<Schema extends z.ZodObject>(props: Props<Schema>): Re
   });
 
   return (
-    <Modal opened onClose={props.onClose} title={props.title} closeOnClickOutside={!form.isDirty()}>
+    <Modal
+      opened
+      onClose={props.onClose}
+      title={props.title}
+      closeOnClickOutside={!form.isDirty()}
+      closeOnEscape={!form.isDirty()}
+    >
       <form onSubmit={submitForm} noValidate>
         <Stack gap="sm">
           {props.children(form)}

@@ -27,7 +27,7 @@ function RowTitle({ title, to, onClick, isSelected }: Props): ReactNode {
   const targetProps = { className: classes.target, 'aria-current': isSelected, onClick };
   if (to) {
     return (
-      <Link to={to} {...targetProps}>
+      <Link to={to} preventScrollReset={isSelected !== undefined} {...targetProps}>
         {title}
       </Link>
     );

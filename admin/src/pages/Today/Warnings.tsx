@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IoChevronForward, IoMailUnread, IoPartlySunny, IoSettings } from 'react-icons/io5';
+import { IoChevronForward, IoMailUnread, IoPartlySunny, IoSettings, IoSync } from 'react-icons/io5';
 
 import type { TodayRead } from '../../api/generated';
 import { hasRole, useSession } from '../../api/session';
@@ -10,11 +10,12 @@ export function Warnings({ today }: { today: TodayRead }): ReactElement | null {
   const { t } = useTranslation('today');
   const { account, district } = useSession();
   const isEditor = hasRole(account, ['editor']);
+  const isAdministrator = account.role === 'administrator';
   const isSetUp = district.name !== null && district.lat !== null && district.officeEmail !== null;
 
   const warnings = [
     {
-      isActive: account.role === 'administrator' && !isSetUp,
+      isActive: isAdministrator && !isSetUp,
       to: '/settings',
       icon: IoSettings,
       title: t('setup'),
@@ -26,6 +27,13 @@ export function Warnings({ today }: { today: TodayRead }): ReactElement | null {
       icon: IoPartlySunny,
       title: t('staleForecast'),
       subtitle: t('staleForecastText'),
+    },
+    {
+      isActive: isEditor && today.failingFeedCount > 0,
+      to: isAdministrator ? '/feeds' : undefined,
+      icon: IoSync,
+      title: t('failingFeeds', { count: today.failingFeedCount }),
+      subtitle: t('failingFeedsText'),
     },
     {
       isActive: today.undeliveredMailCount > 0,

@@ -1,0 +1,30 @@
+import { expect, test } from '../support/admin';
+
+test('entering a forecast clears Today’s warning', async ({ signInAs }) => {
+  const page = await signInAs('editor');
+  const warning = page.getByRole('link', { name: 'The forecast is out of date' });
+  await warning.click();
+  await page.getByRole('button', { name: 'Add a day' }).click();
+  await page.getByLabel('High, °C').fill('21.50');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Saved')).toBeVisible();
+
+  await page.getByRole('link', { name: 'Today' }).click();
+
+  await expect(page.getByRole('link', { name: 'New reports' })).toBeVisible();
+  await expect(warning).toHaveCount(0);
+});
+
+test('district settings can be saved twice in a row', async ({ signInAs }) => {
+  const page = await signInAs('administrator');
+  await page.getByRole('link', { name: 'The district is not set up yet' }).click();
+
+  for (const [index, name] of ['Linden', 'Linden Hill'].entries()) {
+    await page.getByLabel('District name').fill(name);
+    await page.getByRole('button', { name: 'Save' }).click();
+    await expect(page.getByText('Saved', { exact: true }).nth(index)).toBeVisible();
+  }
+  await page.getByRole('link', { name: 'Today' }).click();
+
+  await expect(page.getByText(/^Linden Hill ·/)).toBeVisible();
+});
