@@ -9,7 +9,6 @@ from tilia.core.entities import check_version, get_entity, update_entity
 from tilia.core.language import Language
 from tilia.core.pagination import Page, RequestedPage
 from tilia.core.schemas import ShortText
-from tilia.departments.service import list_departments
 from tilia.reports import admin_schemas as schemas
 from tilia.reports import export, queue, reply_templates, service, statistics, workflow
 from tilia.reports.admin_schemas import AdminReport, ReplyTemplateRead
@@ -52,13 +51,6 @@ async def list_report_pins(
     session: DatabaseSession, report_filter: RequestedFilter
 ) -> Page[schemas.ReportPin]:
     return Page[schemas.ReportPin].from_rows(await queue.list_report_pins(session, report_filter))
-
-
-@router.get("/reports/departments")
-async def list_assignable_departments(
-    session: DatabaseSession,
-) -> Page[schemas.AssignableDepartment]:
-    return Page[schemas.AssignableDepartment].from_rows(await list_departments(session))
 
 
 @router.get("/reports/export", response_class=StreamingResponse)

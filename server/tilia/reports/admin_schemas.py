@@ -71,11 +71,6 @@ class DepartmentAssignment(ApiModel):
     department_id: UUID | None
 
 
-class AssignableDepartment(ApiModel):
-    id: UUID
-    name: str
-
-
 class ReportMerge(ApiModel):
     original_id: ReportNumber
 

@@ -5,10 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { IoChatboxEllipsesOutline, IoCheckboxOutline, IoOptionsOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 
-import { getReportCountsOptions } from '../../api/generated/@tanstack/react-query.gen';
+import {
+  getReportCountsOptions,
+  listAdminDepartmentsOptions,
+} from '../../api/generated/@tanstack/react-query.gen';
 import { zReportCategory, zReportQueue } from '../../api/generated/zod.gen';
 import { FilterChips } from '../../components/list/FilterChips';
-import { useDepartmentOptions } from './useDepartmentOptions';
 import type { ReportFilter } from './useReportFilter';
 
 const ICON_BUTTON_PROPS = { variant: 'default', radius: 'xl', size: 36, bd: 'none' } as const;
@@ -17,7 +19,7 @@ type FilterProps = { filter: ReportFilter; onChange: (change: ReportFilter) => v
 
 function FilterPopover({ filter, onChange }: FilterProps): ReactElement {
   const { t } = useTranslation(['reports', 'common']);
-  const departmentOptions = useDepartmentOptions(t('common:all'));
+  const departments = useQuery(listAdminDepartmentsOptions()).data?.items ?? [];
   const activeCount = [filter.category, filter.departmentId].filter(Boolean).length;
 
   return (
@@ -50,7 +52,10 @@ function FilterPopover({ filter, onChange }: FilterProps): ReactElement {
           />
           <NativeSelect
             label={t('department')}
-            data={departmentOptions}
+            data={[
+              { value: '', label: t('common:all') },
+              ...departments.map(({ id, name }) => ({ value: id, label: name })),
+            ]}
             value={filter.departmentId ?? ''}
             onChange={(event) => onChange({ departmentId: event.currentTarget.value })}
           />

@@ -12,16 +12,14 @@ import {
 import { zReplyTemplateWrite } from '../../api/generated/zod.gen';
 import { queryClient } from '../../api/queryClient';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { DepartmentSelect } from '../../components/form/DepartmentSelect';
 import { showSuccess } from '../../components/toasts';
-import { useDepartmentOptions } from './useDepartmentOptions';
 
 function storeReport(report: AdminReport): void {
   queryClient.setQueryData(getAdminReportQueryKey({ path: { id: report.id } }), report);
 }
 
-function DepartmentSelect({ report }: { report: AdminReport }): ReactElement {
-  const { t } = useTranslation('reports');
-  const options = useDepartmentOptions(t('unassigned'));
+function DepartmentAssignment({ report }: { report: AdminReport }): ReactElement {
   const assignment = useMutation({
     ...assignReportDepartmentMutation(),
     // Arrow keys change a closed select once per press; the requests must arrive in that order.
@@ -31,9 +29,7 @@ function DepartmentSelect({ report }: { report: AdminReport }): ReactElement {
   const { departmentId } = assignment.isPending ? assignment.variables.body : report;
 
   return (
-    <NativeSelect
-      label={t('department')}
-      data={options}
+    <DepartmentSelect
       value={departmentId ?? ''}
       onChange={(event) =>
         assignment.mutate({
@@ -66,7 +62,7 @@ export function ReplyForm({ report, note, onNoteChange }: Props): ReactElement {
 
   return (
     <Stack gap="sm">
-      <DepartmentSelect report={report} />
+      <DepartmentAssignment report={report} />
       <NativeSelect
         label={t('reply.template')}
         data={[

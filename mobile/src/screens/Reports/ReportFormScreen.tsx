@@ -1,0 +1,163 @@
+import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { type FieldErrors, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { zReportUpload } from '../../api/generated/zod.gen';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { confirmAction } from '../../components/Dialog';
+import { announceFirstError } from '../../components/forms';
+import { FormTextField } from '../../components/FormTextField';
+import { IconButton } from '../../components/IconButton';
+import { LocationPicker } from '../../components/LocationPicker';
+import { PhotoPicker } from '../../components/PhotoPicker';
+import { Screen } from '../../components/Screen';
+import { showErrorToast, showSuccessToast } from '../../components/Toast';
+import { useIsOnline } from '../../storage/connectionStore';
+import {
+  deleteLocalReport,
+  type ReportDraft,
+  saveReportDraft,
+  useLocalReportStore,
+} from '../../storage/localReportStore';
+import { enqueueReport } from '../../sync/reportQueue';
+import { CATEGORY_ICONS } from './appearance';
+import { CategoryGrid } from './CategoryGrid';
+import { NearbyReports } from './NearbyReports';
+import { useReportForm } from './useReportForm';
+
+const MAX_PHOTO_COUNT = 3;
+
+type ReportFormScreenProps = StaticScreenProps<{ localId?: string } | undefined>;
+
+export function ReportFormScreen({ route }: ReportFormScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { form, localId } = useReportForm(route.params?.localId);
+  const { control, formState } = form;
+  const category = useController({ control, name: 'category' }).field;
+  const photoPaths = useController({ control, name: 'photoPaths' }).field;
+  const location = useController({ control, name: 'location' }).field;
+  // `undefined` until there is a draft.
+  const serverMessage = useLocalReportStore(
+    ({ reports }) => reports.find((report) => report.localId === localId)?.serverMessage,
+  );
+
+  async function submitReport(draft: ReportDraft): Promise<void> {
+    saveReportDraft(localId, draft);
+    try {
+      await enqueueReport(localId);
+    } catch {
+      return showErrorToast(t('common.saveFailed'));
+    }
+    Keyboard.dismiss();
+    navigation.dispatch(StackActions.replace('ReportDelivery', { localId }));
+  }
+
+  function showFirstError(errors: FieldErrors<ReportDraft>): void {
+    // These two are not text fields, so the form cannot focus them.
+    const message = (errors.category ?? errors.location)?.message;
+    if (message) showErrorToast(message);
+    else announceFirstError(errors);
+  }
+
+  function confirmDiscard(message: string): Promise<boolean> {
+    return confirmAction({
+      title: t('reports.form.discardTitle'),
+      message,
+      confirmTitle: t('common.discard'),
+      cancelTitle: t('common.keepEditing'),
+      isDestructive: true,
+    });
+  }
+
+  async function discardDraft(): Promise<void> {
+    if (!(await confirmDiscard(t('reports.form.discardMessage')))) return;
+    navigation.goBack();
+    await deleteLocalReport(localId);
+  }
+
+  async function openFollowedReport(id: string): Promise<void> {
+    const hasOwnContent = form.getValues('description') !== '' || photoPaths.value.length > 0;
+    if (hasOwnContent && !(await confirmDiscard(t('reports.nearby.discardMessage')))) return;
+    showSuccessToast(t('reports.nearby.followed'));
+    navigation.dispatch(StackActions.replace('ReportDetail', { id }));
+    await deleteLocalReport(localId);
+  }
+
+  return (
+    <Screen
+      title={t('reports.form.title')}
+      actions={
+        serverMessage !== undefined && (
+          <IconButton
+            icon="trash-outline"
+            label={t('reports.form.discard')}
+            onPress={discardDraft}
+          />
+        )
+      }
+      footer={
+        <Button
+          title={t('reports.form.submit')}
+          isBusy={formState.isSubmitting}
+          onPress={form.handleSubmit(submitReport, showFirstError)}
+        />
+      }
+    >
+      {serverMessage ? (
+        <Banner
+          icon="alert-circle"
+          tone="error"
+          title={t('reports.delivery.refusedTitle')}
+          message={serverMessage}
+        />
+      ) : null}
+      {!isOnline && <Banner icon="cloud-offline" message={t('reports.form.offline')} />}
+      <CategoryGrid
+        value={category.value}
+        onChange={category.onChange}
+        error={formState.errors.category?.message}
+      />
+      <PhotoPicker
+        photoPaths={photoPaths.value}
+        maxCount={MAX_PHOTO_COUNT}
+        onChange={photoPaths.onChange}
+        onBeforePick={useLocalReportStore.waitUntilSaved}
+      />
+      <LocationPicker
+        value={location.value}
+        onChange={location.onChange}
+        pinIcon={CATEGORY_ICONS[category.value ?? 'other']}
+        error={formState.errors.location?.message}
+      />
+      {category.value && location.value?.position && (
+        <NearbyReports
+          category={category.value}
+          position={location.value.position}
+          onFollow={openFollowedReport}
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="description"
+        label={t('reports.form.description')}
+        multiline
+        characterLimit={zReportUpload.shape.description.maxLength ?? undefined}
+      />
+      <FormTextField
+        control={control}
+        name="contact"
+        label={t('reports.form.contact')}
+        hint={t('reports.form.contactHint')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+    </Screen>
+  );
+}
