@@ -1,3 +1,39 @@
 import { defineMessages } from '../defineMessages';
 
-export const situations = defineMessages({ en: {}, cs: {} });
+export const situations = defineMessages({
+  en: {
+    title: 'Life situations',
+    search: 'What do you need to arrange?',
+    guideCount_one: '{{count}} guide',
+    guideCount_other: '{{count}} guides',
+    steps: 'Step by step',
+    stepLabel: 'Step {{number}} of {{total}}: {{text}}',
+    documents: 'What to bring',
+    readyCount: '{{readyCount}} of {{total}} ready. Your ticks stay on this phone.',
+    fees: 'Fees',
+    department: 'Where to go',
+    room: 'Room {{room}}',
+    book: 'Book a visit',
+    emptyTitle: 'No guides yet',
+    emptyMessage: 'Until the office adds them, its departments can tell you what to do.',
+    showDepartments: 'Show departments',
+  },
+  cs: {
+    title: 'Životní situace',
+    search: 'Co potřebujete vyřídit?',
+    guideCount_one: '{{count}} návod',
+    guideCount_few: '{{count}} návody',
+    guideCount_other: '{{count}} návodů',
+    steps: 'Krok za krokem',
+    stepLabel: 'Krok {{number}} z {{total}}: {{text}}',
+    documents: 'Co vzít s sebou',
+    readyCount: 'Připraveno {{readyCount}} z {{total}}. Zaškrtnutí zůstane jen v telefonu.',
+    fees: 'Poplatky',
+    department: 'Kam jít',
+    room: 'Kancelář {{room}}',
+    book: 'Objednat se',
+    emptyTitle: 'Zatím žádné návody',
+    emptyMessage: 'Než je úřad doplní, poradí vám přímo jeho odbory.',
+    showDepartments: 'Zobrazit odbory',
+  },
+});

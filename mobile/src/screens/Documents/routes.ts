@@ -1,1 +1,5 @@
-export const documentsScreens = {};
+import { DocumentTextScreen } from './DocumentTextScreen';
+
+export const documentsScreens = {
+  DocumentText: { screen: DocumentTextScreen, linking: 'documents/:id/text' },
+};

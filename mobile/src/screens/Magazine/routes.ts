@@ -1,1 +1,7 @@
-export const magazineScreens = {};
+import { MagazineIssueScreen } from './MagazineIssueScreen';
+import { MagazineScreen } from './MagazineScreen';
+
+export const magazineScreens = {
+  Magazine: { screen: MagazineScreen, linking: 'magazine' },
+  MagazineIssue: { screen: MagazineIssueScreen, linking: 'magazine/:id' },
+};

@@ -1,1 +1,5 @@
-export const suggestionsScreens = {};
+import { SuggestionScreen } from './SuggestionScreen';
+
+export const suggestionsScreens = {
+  Suggestion: { screen: SuggestionScreen, linking: 'suggestion' },
+};

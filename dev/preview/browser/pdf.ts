@@ -1,1 +1,0 @@
-export { createFakePdf as createPreviewPdf } from '../standIns/pdf';

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createStyles, RADIUS } from '../../theme';
+
+/** `progress` is from 0 to 1. */
+export function DownloadProgress({ progress }: { progress: number }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const percent = Math.round(progress * 100);
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('documents.downloading')}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.bar, { width: `${percent}%` }]} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, outline }) => ({
+  track: {
+    alignSelf: 'stretch',
+    overflow: 'hidden',
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.cardInset,
+    ...outline,
+  },
+  bar: { height: 8, borderRadius: RADIUS.full, backgroundColor: colors.primary },
+}));

@@ -1,5 +1,0 @@
-import type { PdfAdapter } from '../pdf';
-
-export function createNativePdf(): PdfAdapter {
-  return {};
-}
