@@ -12,6 +12,7 @@ type StreetRowProps = {
   caption: string;
   isSaved: boolean;
   onChange: (streetName: string) => void;
+  onClear?: () => void;
 };
 
 /** A row of a `ListGroup` that shows a street and opens the picker. */
@@ -20,6 +21,7 @@ export function StreetRow({
   caption,
   isSaved,
   onChange,
+  onClear,
 }: StreetRowProps): ReactElement {
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -41,6 +43,7 @@ export function StreetRow({
         isOpen={isPickerOpen}
         selectedName={streetName}
         onSelect={({ name }) => onChange(name)}
+        onClear={onClear}
         onClose={() => setIsPickerOpen(false)}
       />
     </>
@@ -57,6 +60,7 @@ export function SavedStreetRow(): ReactElement {
       streetName={savedStreet}
       caption={t(savedStreet === null ? 'streets.purpose' : 'streets.myStreet')}
       onChange={(streetName) => useSettingsStore.setState({ savedStreet: streetName })}
+      onClear={() => useSettingsStore.setState({ savedStreet: null })}
     />
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { StreetRead } from '../api/generated';
 import { useStreets } from '../api/streets';
 import { buildSearchIndex, queryIndex } from '../utils/searchIndex';
+import { TextButton } from './Button';
 import { EmptyState, NoMatchesState } from './EmptyState';
 import { GroupedList } from './GroupedList';
 import { useResultAnnouncement } from './hooks/accessibility';
@@ -20,10 +21,12 @@ type StreetPickerProps = {
   selectedName?: string | null;
   /** `onClose` follows. */
   onSelect: (street: StreetRead) => void;
+  /** Offers to remove the selected street. `onClose` follows. */
+  onClear?: () => void;
   onClose: () => void;
 };
 
-type StreetListProps = Pick<StreetPickerProps, 'selectedName' | 'onSelect'>;
+type StreetListProps = Pick<StreetPickerProps, 'selectedName' | 'onSelect' | 'onClear'>;
 
 function getStreetKey(street: StreetRead): string {
   return street.id;
@@ -33,12 +36,12 @@ function SearchableStreets({
   streets,
   selectedName,
   onSelect,
+  onClear,
 }: StreetListProps & { streets: StreetRead[] }): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const index = useMemo(() => buildSearchIndex(streets, ({ name }) => [name]), [streets]);
   const matches = useMemo(() => queryIndex(index, query), [index, query]);
-  const canLocate = query === '' && streets.some(({ geometry }) => geometry);
   useResultAnnouncement(query ? matches.length : undefined);
 
   if (streets.length === 0) {
@@ -50,13 +53,24 @@ function SearchableStreets({
       />
     );
   }
+  const shortcuts = (
+    <>
+      {streets.some(({ geometry }) => geometry) && (
+        <NearestStreetRow streets={streets} onFound={onSelect} />
+      )}
+      {onClear && selectedName ? (
+        <TextButton title={t('streets.forget')} onPress={onClear} />
+      ) : null}
+    </>
+  );
+
   return (
     <>
       <SearchField label={t('streets.search')} value={query} onChangeText={setQuery} />
       <GroupedList
         sections={[{ items: matches }]}
         getKey={getStreetKey}
-        header={canLocate && <NearestStreetRow streets={streets} onFound={onSelect} />}
+        header={query === '' && shortcuts}
         emptyState={<NoMatchesState onClearFilters={() => setQuery('')} />}
         renderRow={(street) => (
           <ListRow
@@ -85,6 +99,7 @@ export function StreetPicker({
   isOpen,
   selectedName,
   onSelect,
+  onClear,
   onClose,
 }: StreetPickerProps): ReactElement {
   const { t } = useTranslation();
@@ -94,9 +109,18 @@ export function StreetPicker({
     onClose();
   };
 
+  const clearStreet = (): void => {
+    onClear?.();
+    onClose();
+  };
+
   return (
     <Sheet title={t('streets.choose')} isOpen={isOpen} onClose={onClose} isScrollable={false}>
-      <StreetList selectedName={selectedName} onSelect={selectStreet} />
+      <StreetList
+        selectedName={selectedName}
+        onSelect={selectStreet}
+        onClear={onClear && clearStreet}
+      />
     </Sheet>
   );
 }

@@ -11,6 +11,8 @@ import { StreetPicker } from './StreetPicker';
 import { showSuccessToast } from './Toast';
 
 type StreetScopeProps = {
+  /** Viewed at first instead of the saved street. */
+  initialStreet?: string;
   /** Shown until there is a street. */
   prompt: { artwork: Artwork; message: string };
   children: (streetName: string, isSaved: boolean) => ReactNode;
@@ -20,10 +22,10 @@ type StreetScopeProps = {
  * Content about one street: the saved one at first. The first choice becomes the saved street;
  * a later one is only viewed until the user saves it.
  */
-export function StreetScope({ prompt, children }: StreetScopeProps): ReactElement {
+export function StreetScope({ initialStreet, prompt, children }: StreetScopeProps): ReactElement {
   const { t } = useTranslation();
   const savedStreet = useSettingsStore((settings) => settings.savedStreet);
-  const [viewedStreet, setViewedStreet] = useState<string>();
+  const [viewedStreet, setViewedStreet] = useState(initialStreet);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const streetName = viewedStreet ?? savedStreet;
   const isSaved = streetName === savedStreet;
@@ -48,7 +50,7 @@ export function StreetScope({ prompt, children }: StreetScopeProps): ReactElemen
             <StreetRow
               streetName={streetName}
               isSaved={isSaved}
-              caption={t(isSaved ? 'streets.myStreet' : 'streets.otherStreet', { savedStreet })}
+              caption={t(isSaved ? 'streets.myStreet' : 'streets.otherStreet')}
               onChange={setViewedStreet}
             />
             {!isSaved && (

@@ -5,7 +5,7 @@ import { queryClient } from '../api/queryClient';
 import { useReminderStore } from '../storage/reminderStore';
 import { useSettingsStore } from '../storage/settingsStore';
 import { reconcileReminders } from './reminders/reconcileReminders';
-import { useReminderPermissionStore } from './reminders/reminderPermission';
+import { useNotificationPermissionStore } from './notificationPermission';
 import { listReminderSources, listSourceRecords } from './reminders/reminderSources';
 import type { SyncTask } from './types';
 
@@ -30,7 +30,7 @@ function subscribeToReminderInputs(): () => void {
     useSettingsStore.subscribe((state, previous) => {
       if (state.savedStreet !== previous.savedStreet) startReconciliation();
     }),
-    useReminderPermissionStore.subscribe((state, previous) => {
+    useNotificationPermissionStore.subscribe((state, previous) => {
       if (state.permission !== previous.permission) startReconciliation();
     }),
   ];
@@ -50,6 +50,8 @@ export const reminderSync: SyncTask = {
     const sources = listReminderSources().filter(
       (source) => source.kind === 'cleaning' || listSourceRecords(source).length > 0,
     );
+    // A change of the permission applies without waiting for the network.
+    startReconciliation();
     // Offline, the cached lists are reconciled.
     await Promise.allSettled(sources.map((source) => source.refreshList()));
     await reconcileReminders();

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IoLocationOutline, IoTrailSign } from 'react-icons/io5';
+import { IoLocationOutline, IoGitMerge } from 'react-icons/io5';
 
 import { listAdminStreets } from '../../api/generated';
 import { ListPage } from '../../components/list/ListPage';
@@ -14,14 +14,14 @@ export function StreetListPage(): ReactElement {
     <ListPage
       title={t('title')}
       createLabel={t('create')}
-      emptyIcon={IoTrailSign}
+      emptyIcon={IoGitMerge}
       emptyText={t('empty')}
       queryKey={['streets']}
       fetchPage={(parameters) => listAdminStreets({ query: parameters })}
       renderRow={({ id, name, geometry }) => (
         <ListRow
           to={id}
-          icon={IoTrailSign}
+          icon={IoGitMerge}
           title={name}
           subtitle={geometry && t(`geometryTypes.${geometry.type}`)}
         >

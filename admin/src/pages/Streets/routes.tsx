@@ -1,4 +1,4 @@
-import { IoTrailSignOutline } from 'react-icons/io5';
+import { IoGitMergeOutline } from 'react-icons/io5';
 
 import type { Area } from '../../shell/area';
 import { StreetEditPage } from './StreetEditPage';
@@ -7,7 +7,7 @@ import { StreetListPage } from './StreetListPage';
 export const area: Area = {
   path: 'streets',
   namespace: 'streets',
-  icon: IoTrailSignOutline,
+  icon: IoGitMergeOutline,
   group: 'district',
   order: 25,
   roles: ['editor'],

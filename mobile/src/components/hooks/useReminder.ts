@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { setReminderChoice, useReminderStore } from '../../storage/reminderStore';
 import {
-  requestReminderPermission,
-  useReminderPermissionStore,
-} from '../../sync/reminders/reminderPermission';
+  requestNotificationPermission,
+  useNotificationPermissionStore,
+} from '../../sync/notificationPermission';
 import { getReminderTime, type ReminderTarget } from '../../sync/reminders/reminderPlan';
 import { formatDay, formatTime } from '../../utils/dateFormat';
 import { countDaysBetween, getDistrictDay } from '../../utils/districtTime';
@@ -26,7 +26,7 @@ type Reminder = {
 
 /** Asks for the permission and, when it is refused, offers the system's settings. */
 export async function confirmReminderPermission(): Promise<boolean> {
-  if (await requestReminderPermission()) return true;
+  if (await requestNotificationPermission()) return true;
   const opensSettings = await confirmAction({
     title: i18next.t('reminders.blocked'),
     message: i18next.t('reminders.blockedMessage'),
@@ -50,7 +50,7 @@ export function useReminder(target: ReminderTarget, isOnByDefault: boolean): Rem
   const { t } = useTranslation();
   const now = useNow();
   const { choicesById, records } = useReminderStore();
-  const permission = useReminderPermissionStore((state) => state.permission);
+  const permission = useNotificationPermissionStore((state) => state.permission);
   const isOn = choicesById[target.id] ?? isOnByDefault;
   const remindsAt = getReminderTime(target, records, now.getTime());
 

@@ -1,3 +1,4 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -50,7 +51,9 @@ function StreetSchedule({ slots, streetName, isSaved }: StreetScheduleProps): Re
   );
 }
 
-export function CleaningScreen(): ReactElement {
+type CleaningScreenProps = StaticScreenProps<{ street?: string } | undefined>;
+
+export function CleaningScreen({ route }: CleaningScreenProps): ReactElement {
   const { t } = useTranslation();
   const slotsQuery = useCleaningSlots();
 
@@ -58,7 +61,11 @@ export function CleaningScreen(): ReactElement {
     <Screen title={t('cleaning.title')} onRefresh={slotsQuery.refetch}>
       <QueryBoundary query={slotsQuery} skeleton={<ListSkeleton rowCount={4} />}>
         {(slots) => (
-          <StreetScope prompt={{ artwork: ARTWORK, message: t('cleaning.prompt') }}>
+          <StreetScope
+            key={route.params?.street}
+            initialStreet={route.params?.street}
+            prompt={{ artwork: ARTWORK, message: t('cleaning.prompt') }}
+          >
             {(streetName, isSaved) => (
               <StreetSchedule slots={slots} streetName={streetName} isSaved={isSaved} />
             )}

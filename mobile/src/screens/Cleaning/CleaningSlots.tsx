@@ -16,7 +16,7 @@ import { createStyles, SPACING } from '../../theme';
 import { formatCleaningWindow } from '../../utils/cleaning';
 import { capitalizeText, formatDay, formatRelativeDay } from '../../utils/dateFormat';
 import { countDaysBetween, getDistrictDay } from '../../utils/districtTime';
-import { joinDetails, joinSpokenParts } from '../../utils/text';
+import { joinSpokenParts } from '../../utils/text';
 
 type SlotReminderButtonProps = { slot: CleaningSlotRead; variant: 'primary' | 'inline' };
 
@@ -64,15 +64,15 @@ export function NextCleaningCard({ slot, now }: NextCleaningCardProps): ReactEle
 
 export function LaterCleaningRow({ slot }: { slot: CleaningSlotRead }): ReactElement {
   const styles = useStyles();
-  const details = joinDetails(formatCleaningWindow(slot), slot.streetSection);
+  const details = [formatCleaningWindow(slot), slot.streetSection].filter(Boolean);
 
   return (
     <View style={styles.row}>
       <ListRow
         leading={<DateTile day={slot.date} caption="monthShort" />}
         title={capitalizeText(formatDay(slot.date, 'weekday'))}
-        subtitle={details}
-        label={joinSpokenParts(formatDay(slot.date, 'long'), details)}
+        subtitle={details.join('\n')}
+        label={joinSpokenParts(formatDay(slot.date, 'long'), ...details)}
         style={styles.rowText}
       />
       <SlotReminderButton slot={slot} variant="inline" />

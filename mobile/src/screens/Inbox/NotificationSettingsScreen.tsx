@@ -7,7 +7,7 @@ import { TopicSwitches } from '../../components/notifications/TopicSwitches';
 import { SavedStreetRow } from '../../components/SavedStreetRow';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
-import { requestReminderPermission } from '../../sync/reminders';
+import { requestNotificationPermission } from '../../sync/reminders';
 import { PermissionBanner } from './PermissionBanner';
 
 export function NotificationSettingsScreen(): ReactElement {
@@ -16,7 +16,7 @@ export function NotificationSettingsScreen(): ReactElement {
   return (
     <Screen title={t('notifications.title')}>
       <PermissionBanner />
-      <TopicSwitches onTurnOn={requestReminderPermission} />
+      <TopicSwitches onTurnOn={requestNotificationPermission} />
       <AppText variant="secondary" color="foregroundMuted">
         {t('notifications.deliveryNote')}
       </AppText>

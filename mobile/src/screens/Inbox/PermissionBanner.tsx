@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { openAppSettings } from '../../components/deviceActions';
 import {
-  requestReminderPermission,
-  useReminderPermissionStore,
-} from '../../sync/reminders/reminderPermission';
+  requestNotificationPermission,
+  useNotificationPermissionStore,
+} from '../../sync/notificationPermission';
 
 /** Messages and reminders share one permission, which is read again on each return to the app. */
 export function PermissionBanner(): ReactElement | null {
   const { t } = useTranslation();
-  const { permission } = useReminderPermissionStore();
+  const { permission } = useNotificationPermissionStore();
   if (permission === undefined || permission === 'granted') return null;
   const isDenied = permission === 'denied';
 
@@ -22,7 +22,7 @@ export function PermissionBanner(): ReactElement | null {
       title={t(`notifications.permission.${permission}.title`)}
       message={t(`notifications.permission.${permission}.message`)}
       actionTitle={t(`notifications.permission.${permission}.action`)}
-      onPress={isDenied ? openAppSettings : requestReminderPermission}
+      onPress={isDenied ? openAppSettings : requestNotificationPermission}
     />
   );
 }

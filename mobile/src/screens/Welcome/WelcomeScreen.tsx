@@ -13,7 +13,7 @@ import { ScreenTitle } from '../../components/ScreenTitle';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useDistrictStore } from '../../storage/districtStore';
 import { useSettingsStore } from '../../storage/settingsStore';
-import { requestReminderPermission } from '../../sync/reminders';
+import { requestNotificationPermission } from '../../sync/reminders';
 import { RADIUS, SPACING } from '../../theme';
 
 function leaveWelcome(): void {
@@ -24,7 +24,7 @@ function leaveWelcome(): void {
 function confirmChoices(): void {
   leaveWelcome();
   if (useSettingsStore.getState().topics.length === 0) return;
-  void requestReminderPermission();
+  void requestNotificationPermission();
 }
 
 export function WelcomeScreen(): ReactElement {

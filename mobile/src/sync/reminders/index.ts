@@ -1,3 +1,3 @@
-export { requestReminderPermission } from './reminderPermission';
+export { requestNotificationPermission as requestReminderPermission } from '../notificationPermission';
 export type { ReminderTarget } from './reminderPlan';
 export { createCleaningTarget, createContainerTarget } from './reminderTargets';

@@ -3,11 +3,10 @@ import { shallow } from 'zustand/shallow';
 
 import { getPlatformAdapters } from '../../platform';
 import { type ReminderRecord, useReminderStore } from '../../storage/reminderStore';
-import { readReminderPermission } from './reminderPermission';
+import { serializeCalls } from '../../utils/serializeCalls';
+import { readNotificationPermission } from '../notificationPermission';
 import { planReminders } from './reminderPlan';
 import { listReminderSources, listSourceRecords } from './reminderSources';
-
-let latestRun = Promise.resolve();
 
 function listExpectedRecords(isPermitted: boolean, now: number): ReminderRecord[] {
   // A list that is not loaded says nothing about its reminders, so they stay as they are.
@@ -20,7 +19,7 @@ function listExpectedRecords(isPermitted: boolean, now: number): ReminderRecord[
 
 async function applyExpectedRecords(): Promise<void> {
   const { localNotifications } = getPlatformAdapters();
-  const isPermitted = await readReminderPermission();
+  const isPermitted = await readNotificationPermission();
   const pendingIds = await localNotifications.listPendingIds();
   const previousRecords = useReminderStore.getState().records;
   const records = listExpectedRecords(isPermitted, Date.now());
@@ -44,8 +43,4 @@ async function applyExpectedRecords(): Promise<void> {
 }
 
 /** Makes the system's pending notifications match the cached lists and the user's choices. */
-export function reconcileReminders(): Promise<void> {
-  // One run at a time, each from the state at its start.
-  latestRun = latestRun.then(applyExpectedRecords, applyExpectedRecords);
-  return latestRun;
-}
+export const reconcileReminders = serializeCalls(applyExpectedRecords);

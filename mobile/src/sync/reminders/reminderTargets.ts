@@ -24,7 +24,7 @@ export function createCleaningTarget(slot: CleaningSlotRead): ReminderTarget {
     startsAt: getCleaningStart(slot).getTime(),
     title: i18next.t('reminders.cleaningTitle', { street: slot.street }),
     body: joinDetails(formatSchedule(slot.date, formatCleaningWindow(slot)), slot.streetSection),
-    path: 'cleaning',
+    path: `cleaning?street=${encodeURIComponent(slot.street)}`,
   };
 }
 
