@@ -22,6 +22,10 @@ export function createPreviewAdapters(): PlatformAdapters {
       ...fakeAdapters.links,
       openUrl: async (url) => void window.open(url, '_blank', 'noopener'),
       shareText: ({ message }) => navigator.clipboard.writeText(message),
+      async shareJsonFile({ fileName, json }) {
+        const href = `data:application/json,${encodeURIComponent(json)}`;
+        Object.assign(document.createElement('a'), { href, download: fileName }).click();
+      },
     },
     localNotifications: createPreviewLocalNotifications(),
     map: createPreviewMap(),

@@ -53,16 +53,21 @@ export function createFakeScreenReader(): FakeScreenReader {
 export function createFakeLinks(): LinksAdapter & {
   openedUrls: string[];
   sharedMessages: string[];
+  sharedJsonFiles: string[];
 } {
   const openedUrls: string[] = [];
   const sharedMessages: string[] = [];
+  const sharedJsonFiles: string[] = [];
   return {
     openedUrls,
     sharedMessages,
+    sharedJsonFiles,
     openUrl: async (url) => void openedUrls.push(url),
     openMapsApp: async ({ lat, lng }) => void openedUrls.push(`geo:${lat},${lng}`),
     openAppSettings: async () => void openedUrls.push('app-settings:'),
     shareText: async ({ message }) => void sharedMessages.push(message),
+    shareJsonFile: async ({ json }) => void sharedJsonFiles.push(json),
+    deleteSharedFiles: () => void sharedJsonFiles.splice(0),
   };
 }
 

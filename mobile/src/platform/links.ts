@@ -6,4 +6,7 @@ export type LinksAdapter = {
   openMapsApp: (destination: Coordinates & { name: string }) => Promise<void>;
   openAppSettings: () => Promise<void>;
   shareText: (content: { title: string; message: string }) => Promise<void>;
+  shareJsonFile: (file: { fileName: string; json: string }) => Promise<void>;
+  /** A shared file stays in the cache, because the receiving app may read it later. */
+  deleteSharedFiles: () => void;
 };

@@ -17,6 +17,9 @@ export type PersistedStore<State> = UseBoundStore<StoreApi<State>> & {
   waitUntilSaved: () => Promise<void>;
 };
 
+type NamedStore = { name: string; store: PersistedStore<object> };
+
+const namedStores: NamedStore[] = [];
 const hydrators: (() => Promise<void>)[] = [];
 
 async function readStoredValue<State>(key: string): Promise<StorageValue<State> | null> {
@@ -74,7 +77,13 @@ export function createPersistedStore<State extends object>({
     // Running on with the initial state would overwrite the stored one.
     if (!store.persist.hasHydrated()) throw new Error(`Reading store ${name} failed`);
   });
-  return Object.assign(store, { waitUntilSaved: () => latestWrite });
+  const persistedStore = Object.assign(store, { waitUntilSaved: () => latestWrite });
+  namedStores.push({ name, store: persistedStore as PersistedStore<object> });
+  return persistedStore;
+}
+
+export function listPersistedStores(): readonly NamedStore[] {
+  return namedStores;
 }
 
 export async function hydrateStores(): Promise<void> {

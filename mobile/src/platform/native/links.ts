@@ -1,7 +1,11 @@
+import { Directory, File, Paths } from 'expo-file-system';
 import * as Linking from 'expo-linking';
+import * as Sharing from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
 import type { LinksAdapter } from '../links';
+
+const SHARED_FILE_DIRECTORY = 'shared';
 
 export const nativeLinks: LinksAdapter = {
   async openUrl(url) {
@@ -22,5 +26,17 @@ export const nativeLinks: LinksAdapter = {
 
   async shareText({ title, message }) {
     await Share.share({ title, message }, { subject: title });
+  },
+
+  async shareJsonFile({ fileName, json }) {
+    const file = new File(Paths.cache, SHARED_FILE_DIRECTORY, fileName);
+    file.create({ intermediates: true, overwrite: true });
+    await file.write(json);
+    await Sharing.shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  },
+
+  deleteSharedFiles() {
+    const directory = new Directory(Paths.cache, SHARED_FILE_DIRECTORY);
+    if (directory.exists) directory.delete();
   },
 };

@@ -77,7 +77,7 @@ export function AlertDetailScreen({ route }: StaticScreenProps<{ id: string }>):
   const { id } = route.params;
   const alertQuery = withListFallback(
     useQuery(getAlertOptions({ path: { alert_id: id } })),
-    useQuery({ ...getHomeOptions(), select: (home) => home.alerts }),
+    useQuery({ ...getHomeOptions(), select: (home) => home.alerts ?? [] }),
     id,
   );
   const alert = getAvailableData(alertQuery);

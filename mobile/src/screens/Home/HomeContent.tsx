@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { HomeRead } from '../../api/generated';
+import { AlertBanners } from '../../components/AlertBanners';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Card, ListGroup } from '../../components/Card';
@@ -57,7 +58,7 @@ export function HomeContent({ home, now, onRetry }: HomeContentProps): ReactElem
       {renderSection(
         home.alerts,
         (alerts) => (
-          alerts && null
+          <AlertBanners alerts={alerts} />
         ),
         t('home.alertsFailed'),
       )}

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { getHomeOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { useNow } from '../../components/hooks/useNow';
 import { IconButton } from '../../components/IconButton';
+import { InboxButton } from '../../components/InboxButton';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { Skeleton, SkeletonBlock, SkeletonRows } from '../../components/Skeleton';
@@ -49,6 +50,7 @@ export function HomeScreen(): ReactElement {
             label={t('home.search')}
             onPress={() => navigation.navigate('Search')}
           />
+          <InboxButton />
           <SosButton />
         </>
       }

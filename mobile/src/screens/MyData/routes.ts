@@ -1,1 +1,5 @@
-export const myDataScreens = {};
+import { MyDataScreen } from './MyDataScreen';
+
+export const myDataScreens = {
+  MyData: { screen: MyDataScreen, linking: 'my-data' },
+};
