@@ -31,7 +31,7 @@ export const nativeLinks: LinksAdapter = {
   async shareJsonFile({ fileName, json }) {
     const file = new File(Paths.cache, SHARED_FILE_DIRECTORY, fileName);
     file.create({ intermediates: true, overwrite: true });
-    await file.write(json);
+    file.write(json);
     await Sharing.shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
   },
 
