@@ -1,4 +1,4 @@
-"""About 280 places: generated collection points and containers, and named facilities."""
+"""About 230 places: generated collection points and containers, and named facilities."""
 
 from collections.abc import Iterator
 from datetime import datetime, time, timedelta
@@ -15,7 +15,7 @@ from tilia.places.models import PlaceType, WasteType
 from tilia.places.schemas import PlaceWrite
 from tilia.places.service import create_places
 
-COLLECTION_POINT_SPACING_METERS = 170
+COLLECTION_POINT_SPACING_METERS = 200
 # The share of collection points that accept each type.
 PROBABILITY_BY_WASTE_TYPE = {
     WasteType.PLASTIC: 1.0,

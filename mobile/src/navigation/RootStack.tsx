@@ -14,7 +14,7 @@ import { eventsScreens, eventsTab } from '../screens/Events/routes';
 import { homeScreens, homeTab } from '../screens/Home/routes';
 import { inboxScreens } from '../screens/Inbox/routes';
 import { magazineScreens } from '../screens/Magazine/routes';
-import { mapTab } from '../screens/Map/routes';
+import { mapScreens, mapTab } from '../screens/Map/routes';
 import { moreScreens, moreTab } from '../screens/More/routes';
 import { myDataScreens } from '../screens/MyData/routes';
 import { newsScreens } from '../screens/News/routes';
@@ -62,6 +62,7 @@ export const RootStack = createNativeStackNavigator({
     ...homeScreens,
     ...inboxScreens,
     ...magazineScreens,
+    ...mapScreens,
     ...moreScreens,
     ...myDataScreens,
     ...newsScreens,

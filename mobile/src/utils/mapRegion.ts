@@ -5,7 +5,7 @@ export type MapRegion = Position & { latDelta: number; lngDelta: number };
 
 /** At zoom 0 the world is this many points wide; each zoom level doubles it. */
 export const TILE_SIZE = 256;
-export const DISTRICT_ZOOM = 15.5;
+export const DISTRICT_ZOOM = 16;
 export const STREET_ZOOM = 17;
 
 /** Returns a square region that fills a map `mapWidth` points wide at `zoom`. */

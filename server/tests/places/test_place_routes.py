@@ -73,7 +73,7 @@ async def test_create_place_stores_each_waste_type_once(client, editor):
         ({"lat": 91}, ["lat"]),
         ({"name": " "}, ["name"]),
         ({"wasteTypes": ["metal"]}, ["wasteTypes.0"]),
-        ({"type": "large_container", "validFrom": None, "validTo": None}, ["validFrom", "validTo"]),
+        ({"type": "large_container"}, ["validFrom", "validTo"]),
         ({"validFrom": END.isoformat(), "validTo": START.isoformat()}, ["validTo"]),
     ],
 )

@@ -72,7 +72,8 @@ function MeasuredMap({ size, ...props }: MapViewProps & { size: Size }): ReactEl
   }
 
   return (
-    <>
+    // Unlike `hidden`, `clip` does not scroll when a marker at the edge takes the focus.
+    <div style={{ position: 'relative', height: '100%', overflow: 'clip' }}>
       <div
         data-testid="schematic-map"
         style={{
@@ -109,7 +110,7 @@ function MeasuredMap({ size, ...props }: MapViewProps & { size: Size }): ReactEl
           </View>
         );
       })}
-    </>
+    </div>
   );
 }
 
@@ -131,7 +132,7 @@ export function SchematicMapView(props: MapViewProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  map: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  map: { position: 'absolute', inset: 0, zIndex: 0 },
   marker: { position: 'absolute', transform: [{ translateX: '-50%' }, { translateY: '-50%' }] },
   inertMarker: { pointerEvents: 'none' },
 });

@@ -18,6 +18,12 @@ function getStreetLines({ geometry }: StreetRead): [number, number][][] {
     : geometry.coordinates;
 }
 
+/** A label on the far side of a closed line would be upside down. */
+function isSquare(street: StreetRead): boolean {
+  const vertices = getStreetLines(street).flat();
+  return String(vertices[0]) === String(vertices.at(-1));
+}
+
 export function StreetPlan({ streets, camera, size, palette }: StreetPlanProps): ReactElement {
   const idPrefix = useId();
   const pixelsPerMeter = camera.pixelsPerLngDegree / METERS_PER_LNG_DEGREE;
@@ -46,7 +52,7 @@ export function StreetPlan({ streets, camera, size, palette }: StreetPlanProps):
       })}
       {pixelsPerMeter > MIN_LABEL_PIXELS_PER_METER &&
         streets.flatMap((street) =>
-          ['20%', '45%', '70%'].map((startOffset) => (
+          (isSquare(street) ? ['6%'] : ['20%', '45%', '70%']).map((startOffset) => (
             <text
               key={street.id + startOffset}
               fill={palette.label}

@@ -10,8 +10,9 @@ function getPixelsPerLatDegree(camera: Camera): number {
   return camera.pixelsPerLngDegree / Math.cos((camera.lat * Math.PI) / 180);
 }
 
+/** Fits a square region, as `createRegion` makes them, into the map's shorter side. */
 export function createCamera({ lat, lng, lngDelta }: MapRegion, size: Size): Camera {
-  return { lat, lng, pixelsPerLngDegree: size.width / lngDelta };
+  return { lat, lng, pixelsPerLngDegree: Math.min(size.width, size.height) / lngDelta };
 }
 
 export function getCameraRegion(camera: Camera, size: Size): MapRegion {

@@ -1,7 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { type ColorName, createStyles, RADIUS, type Tone, TONES, useTheme } from '../../theme';
+import {
+  type ColorName,
+  createStyles,
+  RADIUS,
+  SPACING,
+  type Tone,
+  TONES,
+  useTheme,
+} from '../../theme';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 
@@ -48,12 +56,28 @@ export function ClusterPin({ itemCount }: { itemCount: number }): ReactElement {
   );
 }
 
+/** Its halo is wider than any pin, so it still shows under one. */
 export function UserPin(): ReactElement {
-  return <Disc size={20} color="statusInfo" />;
+  const styles = useStyles();
+
+  return (
+    <View collapsable={false} style={styles.user}>
+      <View style={styles.halo} />
+      <Disc size={20} color="statusInfo" />
+    </View>
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   wrapper: { padding: PIN_MARGIN },
+  user: { padding: SPACING.lg },
+  halo: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.statusInfo,
+    opacity: 0.18,
+  },
   disc: {
     alignItems: 'center',
     justifyContent: 'center',

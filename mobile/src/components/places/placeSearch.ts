@@ -4,7 +4,7 @@ import type { PlaceRead } from '../../api/generated';
 import { buildSearchIndex, queryIndex, type SearchIndex } from '../../utils/searchIndex';
 import { formatPlaceWaste } from './placeText';
 
-function indexPlaces(places: PlaceRead[]): SearchIndex<PlaceRead> {
+export function indexPlaces(places: PlaceRead[]): SearchIndex<PlaceRead> {
   // One translation for each type and waste combination, rather than several for each place.
   const termsByKey = new Map<string, string>();
   return buildSearchIndex(places, (place) => {

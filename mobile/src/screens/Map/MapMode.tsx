@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -43,14 +43,20 @@ export function MapMode(props: MapModeProps): ReactElement {
   // A toggled chip responds first; clustering thousands of places again takes several frames.
   const mappedPlaces = useDeferredValue(filteredPlaces);
   const isSheetOpen = destinations.length > 0;
+  const [mapHeight, setMapHeight] = useState(0);
   const sheetTop = useSharedValue(Number.MAX_SAFE_INTEGER);
   const aboveSheetStyle = useAnimatedStyle(
-    () => ({ maxHeight: isSheetOpen ? sheetTop.get() : '100%' }),
-    [isSheetOpen, sheetTop],
+    () => ({
+      transform: [{ translateY: isSheetOpen ? Math.min(0, sheetTop.get() - mapHeight) : 0 }],
+    }),
+    [isSheetOpen, sheetTop, mapHeight],
   );
 
   return (
-    <View style={styles.screen}>
+    <View
+      style={styles.screen}
+      onLayout={({ nativeEvent }) => setMapHeight(nativeEvent.layout.height)}
+    >
       <ClusteredMap
         places={mappedPlaces}
         camera={camera}
@@ -58,7 +64,7 @@ export function MapMode(props: MapModeProps): ReactElement {
         userPosition={origin.source === 'user' ? origin.position : undefined}
         onSelect={onSelect}
       />
-      <Animated.View style={[styles.overlay, { paddingTop: top + SPACING.md }, aboveSheetStyle]}>
+      <View style={[styles.header, { top: top + SPACING.md }]}>
         <LayerControls controlStyle={styles.floating} />
         {!isSheetOpen && <MapStatus query={placesQuery} visibleCount={filteredPlaces.length} />}
         {locator.failure && (
@@ -67,27 +73,27 @@ export function MapMode(props: MapModeProps): ReactElement {
             message={t('map.worksWithoutLocation')}
           />
         )}
-        <View style={styles.controls}>
-          <Chip icon="list" title={t('map.list')} onPress={onShowList} style={styles.floating} />
+      </View>
+      <Animated.View style={[styles.controls, aboveSheetStyle]}>
+        <Chip icon="list" title={t('map.list')} onPress={onShowList} style={styles.floating} />
+        <IconButton
+          icon="business-outline"
+          label={t('map.backToDistrict', { name: district.name })}
+          onPress={() => camera.centerOn(district, DISTRICT_ZOOM)}
+          style={styles.floating}
+        />
+        {locator.isLocating ? (
+          <View style={[styles.spinner, styles.floating]}>
+            <ActivityIndicator aria-label={t('map.locating')} color={colors.primary} />
+          </View>
+        ) : (
           <IconButton
-            icon="business-outline"
-            label={t('map.backToDistrict', { name: district.name })}
-            onPress={() => camera.centerOn(district, DISTRICT_ZOOM)}
+            icon="locate"
+            label={t('map.myLocation')}
+            onPress={locator.locateUser}
             style={styles.floating}
           />
-          {locator.isLocating ? (
-            <View style={[styles.spinner, styles.floating]}>
-              <ActivityIndicator aria-label={t('map.locating')} color={colors.primary} />
-            </View>
-          ) : (
-            <IconButton
-              icon="locate"
-              label={t('map.myLocation')}
-              onPress={locator.locateUser}
-              style={styles.floating}
-            />
-          )}
-        </View>
+        )}
       </Animated.View>
       {isSheetOpen && (
         <SelectionSheet
@@ -103,11 +109,12 @@ export function MapMode(props: MapModeProps): ReactElement {
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
-  overlay: { flex: 1, gap: SPACING.md, padding: SPACING.lg, pointerEvents: 'box-none' },
+  header: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, gap: SPACING.md },
   floating: { boxShadow: FLOATING_SHADOW },
   controls: {
-    marginTop: 'auto',
-    alignSelf: 'flex-end',
+    position: 'absolute',
+    right: SPACING.lg,
+    bottom: SPACING.lg,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
