@@ -1,5 +1,6 @@
 """A `pageTexts` value stands for an uploaded PDF with those pages."""
 
+from base64 import b64encode
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -12,6 +13,11 @@ from tilia.magazine import service as magazine_service
 from tilia.magazine.schemas import MagazineIssueRead, MagazineIssueWrite
 from tilia.notices import service as notice_service
 from tilia.notices.schemas import NoticeRead, NoticeWrite
+
+
+async def encode_pdf(_session: AsyncSession, values: CommandValues) -> str:
+    """Return the PDF in Base64, for a test that uploads it."""
+    return b64encode(build_pdf(values["pageTexts"])).decode()
 
 
 async def create_document(session: AsyncSession, values: CommandValues) -> UUID:

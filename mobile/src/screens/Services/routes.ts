@@ -1,1 +1,3 @@
-export const servicesTab = {};
+import { ServicesScreen } from './ServicesScreen';
+
+export const servicesTab = { Services: { screen: ServicesScreen, linking: 'services' } };
