@@ -18,11 +18,14 @@ test('entering a forecast clears Today’s warning', async ({ signInAs }) => {
 test('district settings can be saved twice in a row', async ({ signInAs }) => {
   const page = await signInAs('administrator');
   await page.getByRole('link', { name: 'The district is not set up yet' }).click();
+  const saveButton = page.getByRole('button', { name: 'Save' });
 
-  for (const [index, name] of ['Linden', 'Linden Hill'].entries()) {
+  for (const name of ['Linden', 'Linden Hill']) {
     await page.getByLabel('District name').fill(name);
-    await page.getByRole('button', { name: 'Save' }).click();
-    await expect(page.getByText('Saved', { exact: true }).nth(index)).toBeVisible();
+    const response = page.waitForResponse((response) => response.request().method() === 'PUT');
+    await saveButton.click();
+    await response;
+    await expect(saveButton).toBeEnabled();
   }
   await page.getByRole('link', { name: 'Today' }).click();
 
