@@ -27,7 +27,7 @@ ROLES_BY_RESOURCE = {
     "district": ADMINISTRATOR_ONLY,
     "documents": EDITOR,
     "events": EDITOR,
-    "feeds": EDITOR,
+    "feeds": ADMINISTRATOR_ONLY,
     "images": EDITOR,
     "imports": EDITOR,
     "magazine": EDITOR,

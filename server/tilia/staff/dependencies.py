@@ -18,23 +18,28 @@ CSRF_COOKIE = "__Host-tilia-csrf"
 CSRF_HEADER = "X-CSRF-Token"
 
 
-def check_csrf_token(request: Request, session_token: str) -> None:
-    expected_token = tokens.derive_csrf_token(session_token)
+def check_csrf_token(request: Request) -> None:
+    expected_token = tokens.derive_csrf_token(request.cookies[SESSION_COOKIE])
     received_token = request.headers.get(CSRF_HEADER, "")
     if not secrets.compare_digest(received_token.encode(), expected_token.encode()):
         raise CsrfTokenError(f"header {CSRF_HEADER} does not match the session")
 
 
-async def get_current_staff(request: Request, session: DatabaseSession) -> StaffMember:
-    """Return the signed-in account, detached, and make it the author of `session`'s writes."""
+async def get_session_owner(request: Request) -> StaffMember:
     session_token = request.cookies.get(SESSION_COOKIE, "")
     # Its own transaction: a route that converts an upload must not hold a connection meanwhile.
-    async with open_transaction() as lookup_session:
-        staff_member = await tokens.find_token_owner(lookup_session, StaffSession, session_token)
+    async with open_transaction() as session:
+        staff_member = await tokens.find_token_owner(session, StaffSession, session_token)
     if staff_member is None:
         raise SessionRequiredError("session cookie is missing, expired or revoked")
+    return staff_member
+
+
+async def get_current_staff(request: Request, session: DatabaseSession) -> StaffMember:
+    """Return the signed-in account, detached, and make it the author of `session`'s writes."""
+    staff_member = await get_session_owner(request)
     if request.method not in {"GET", "HEAD"}:
-        check_csrf_token(request, session_token)
+        check_csrf_token(request)
     set_audit_author(session, staff_member.id)
     return staff_member
 
