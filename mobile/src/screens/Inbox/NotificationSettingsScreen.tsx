@@ -7,7 +7,7 @@ import { TopicSwitches } from '../../components/notifications/TopicSwitches';
 import { SavedStreetRow } from '../../components/SavedStreetRow';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
-import { requestNotificationPermission } from '../../sync/reminders';
+import { requestNotificationPermission } from '../../sync/notificationPermission';
 import { PermissionBanner } from './PermissionBanner';
 
 export function NotificationSettingsScreen(): ReactElement {

@@ -13,7 +13,7 @@ import { ScreenTitle } from '../../components/ScreenTitle';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useDistrictStore } from '../../storage/districtStore';
 import { useSettingsStore } from '../../storage/settingsStore';
-import { requestNotificationPermission } from '../../sync/reminders';
+import { requestNotificationPermission } from '../../sync/notificationPermission';
 import { RADIUS, SPACING } from '../../theme';
 
 function leaveWelcome(): void {
