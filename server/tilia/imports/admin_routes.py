@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Request, Response
 
 from tilia.core.database import DatabaseSession
-from tilia.core.language import RequestLanguage
+from tilia.core.language import Language, RequestLanguage
 from tilia.core.pagination import Page, RequestedPage
 from tilia.core.schemas import Title
 from tilia.imports import admin_service
@@ -57,7 +57,7 @@ async def list_import_runs(session: DatabaseSession, page: RequestedPage) -> Pag
     response_class=Response,
     responses={200: {"content": {XLSX_MEDIA_TYPE: BINARY_SCHEMA}}},
 )
-async def download_import_template(kind: KindName, language: RequestLanguage) -> Response:
+async def download_import_template(kind: KindName, language: Language = Language.EN) -> Response:
     return Response(
         build_template(KINDS_BY_NAME[kind], language),
         media_type=XLSX_MEDIA_TYPE,

@@ -54,6 +54,10 @@ def collect_stored_records(
     return [record for record in records_by_id.values() if record.entity or record.own_origin]
 
 
+def join_keys(item: Record | Origin) -> str:
+    return f"{item.source_key}:{item.natural_key}"
+
+
 class Matcher:
     """Pairs in passes, from the most reliable key to the least. Each side is paired once."""
 
@@ -68,14 +72,10 @@ class Matcher:
 
     def pair_records(self) -> dict[int, StoredRecord]:
         """Return the stored record of each row number that has one."""
-        # Both keys first, so that a renumbered file does not shift records onto each other.
+        # Content counts before the source's key, so that renumbering a file shifts no record.
         self._pair_by_key(
-            lambda record: f"{record.source_key}:{record.natural_key}",
-            lambda stored: (
-                stored.own_origin
-                and stored.entity
-                and f"{stored.own_origin.source_key}:{stored.own_origin.natural_key}"
-            ),
+            join_keys,
+            lambda stored: join_keys(stored.own_origin) if stored.own_origin else None,
         )
         self._pair_by_key(lambda record: record.natural_key, self._get_current_natural_key)
         self._pair_by_key(

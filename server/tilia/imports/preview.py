@@ -25,7 +25,7 @@ def format_value(value: object, plan: ImportPlan) -> str:
     """Return dates and times in ISO 8601, on the district's clock."""
     match value:
         case datetime():
-            return f"{value.astimezone(plan.context.time_zone):%Y-%m-%dT%H:%M}"
+            return value.astimezone(plan.context.time_zone).isoformat(timespec="minutes")
         case time():
             return f"{value:%H:%M}"
         case list():
