@@ -173,3 +173,5 @@ POSTED_AT = ImportField("posted_at", "Posted", "Vyvěšení")
 REMOVE_AT = ImportField("remove_at", "Removed", "Sejmutí", "relevantni_do")
 DEPARTMENT = ImportField("department", "Department", "Odbor")
 REFERENCE_NUMBER = ImportField("reference_number", "Reference number", "Číslo jednací")
+
+DATE_FIELDS = (DATE, END_DATE, VALID_FROM, VALID_TO, STARTS_AT, ENDS_AT, FROM_TIME, TO_TIME)

@@ -12,10 +12,12 @@ from pydantic.alias_generators import to_camel, to_snake
 from tilia.core.language import LocalizedText
 from tilia.core.validation import describe_validation_issue
 from tilia.imports.errors import CellError
+from tilia.imports.fields import DATE_FIELDS
 from tilia.imports.kinds.base import AnyImportKind, ImportContext, KeyParts, Values
 from tilia.imports.mapping import FieldMapping, MappedRow
 from tilia.imports.readers.table import Row, clean_cell
 from tilia.imports.schemas import RejectedRow
+from tilia.imports.values.date_order import resolve_date_order
 
 PROGRESS_INTERVAL_ROW_COUNT = 1000
 
@@ -75,6 +77,9 @@ class RecordSet:
         self.reject_row(row_number, error.field, error.render_message(self.context.language))
 
     def add_rows(self, rows: list[Row], report_progress: ProgressReporter) -> None:
+        columns_by_field = self.mapping.columns_by_field
+        date_fields = [item for item in DATE_FIELDS if item.name in columns_by_field]
+        resolve_date_order(rows, [columns_by_field[item.name] for item in date_fields])
         records_by_natural_key: dict[str, list[Record]] = defaultdict(list)
         keyed_records: dict[tuple[str, str | None], Record] = {}
         for row_count, row in enumerate(rows, 1):

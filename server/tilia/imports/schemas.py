@@ -3,12 +3,17 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, WithJsonSchema
 
 from tilia.core.schemas import ApiModel, LongText, ShortText, Title
 from tilia.imports.models import KindName
 
-TextsByName = Annotated[dict[ShortText, LongText], Field(max_length=100)]
+TextsByName = Annotated[
+    dict[ShortText, LongText],
+    Field(max_length=100),
+    # The client generator does not support the `patternProperties` that Pydantic would emit.
+    WithJsonSchema({"type": "object", "additionalProperties": {"type": "string"}}),
+]
 
 
 class ImportOptions(ApiModel):

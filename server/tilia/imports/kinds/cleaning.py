@@ -53,7 +53,7 @@ def read_street(row: MappedRow, context: ImportContext) -> Values:
     )
     if is_list:
         raise CellError(SEVERAL_STREETS, "street", value=row.get_text("street"))
-    section_parts = (rest.lstrip(" ,;:.-–"), row.get_text("street_section"))
+    section_parts = (" ".join(rest.split()).lstrip(" ,;:.-–"), row.get_text("street_section"))
     return {"street": street.name, "street_section": ", ".join(filter(None, section_parts)) or None}
 
 

@@ -50,6 +50,8 @@ def flatten_object(value: JsonObject, prefix: str = "") -> Iterator[tuple[str, s
         elif isinstance(item, list):
             parts = [str(part) for part in item if isinstance(part, str | int | float)]
             yield column, clean_cell(", ".join(parts))
+        elif isinstance(item, float):
+            yield column, str(item).removesuffix(".0")
         else:
             yield column, "" if item is None else clean_cell(str(item))
 

@@ -15,6 +15,8 @@ MAX_FILE_MEGABYTES = 50
 MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 2**20
 MAX_ROW_COUNT = 200_000
 MAX_COLUMN_COUNT = 500
+# By preference.
+ENCODINGS = ["utf_8", "utf_16", "cp1250"]
 
 EMPTY_FILE = LocalizedText(en="The file has no records.", cs="Soubor neobsahuje žádné záznamy.")
 FILE_TOO_LARGE = LocalizedText(
@@ -95,15 +97,18 @@ def check_column_count(column_count: int) -> None:
 
 
 def decode_text(content: bytes) -> str:
-    # Tables of codes and numbers exceed the default threshold for "messy" text.
-    match = from_bytes(content, cp_isolation=["utf_8", "utf_16", "cp1250"], threshold=10).best()
+    # The library's ranking is made for prose. It rejects tables of codes as "messy", and can
+    # prefer Windows-1250 for valid UTF-8.
+    matches = from_bytes(content, cp_isolation=ENCODINGS, threshold=100, preemptive_behaviour=False)
+    match = min(matches, key=lambda match: ENCODINGS.index(match.encoding), default=None)
     if match is None or BINARY_CHARACTERS.search(text := str(match)):
         raise UnusableFileError(NOT_TEXT)
     return text
 
 
 def clean_cell(text: str) -> str:
-    return unicodedata.normalize("NFC", INVISIBLE_CHARACTERS.sub("", text)).strip()
+    visible_text = INVISIBLE_CHARACTERS.sub("", text).replace("\N{NO-BREAK SPACE}", " ")
+    return unicodedata.normalize("NFC", visible_text).strip()
 
 
 def choose_table_name(scores_by_name: Mapping[str, int]) -> str:
