@@ -50,9 +50,12 @@ export function Chip({
   );
 }
 
-/** Scrolls sideways, out to the screen's edges. */
-export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+type ChipRowProps = { children: ReactNode; isWrapping?: boolean };
+
+/** Scrolls sideways, out to the screen's edges, unless it wraps into lines. */
+export function ChipRow({ children, isWrapping }: ChipRowProps): ReactElement {
   const styles = useStyles();
+  if (isWrapping) return <View style={styles.wrappingRow}>{children}</View>;
 
   return (
     <ScrollView
@@ -72,6 +75,7 @@ type ChipGroupProps<Value> = {
   options: { value: Value; title: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  isWrapping?: boolean;
 };
 
 /** One choice out of several. */
@@ -80,10 +84,11 @@ export function ChipGroup<Value>({
   options,
   value,
   onChange,
+  isWrapping,
 }: ChipGroupProps<Value>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label}>
-      <ChipRow>
+      <ChipRow isWrapping={isWrapping}>
         {options.map((option) => (
           <Chip
             key={String(option.value)}
@@ -112,5 +117,6 @@ const useStyles = createStyles(({ colors, outline }) => ({
   },
   selectedChip: { backgroundColor: colors.primary },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   rowContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 }));

@@ -1,5 +1,5 @@
 import { addDays, parseISO } from 'date-fns';
-import { createEventInCalendarAsync } from 'expo-calendar/legacy';
+import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
 import type { CalendarAdapter, CalendarEvent } from '../calendar';
@@ -15,6 +15,10 @@ function convertAllDayRange({
 
 export const nativeCalendar: CalendarAdapter = {
   async addCalendarEvent({ allDayRange, ...event }) {
+    // The system's form needs no permission on Android, or from iOS 17 on.
+    if (Platform.OS === 'ios' && parseInt(Platform.Version, 10) < 17) {
+      await requestCalendarPermissionsAsync();
+    }
     await createEventInCalendarAsync({
       ...event,
       ...(allDayRange && convertAllDayRange(allDayRange)),

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
@@ -27,6 +27,8 @@ const SUN_COLOR = '#F6DF8B';
 type WeatherCardProps = { weather: WeatherRead; now: Date; onPress?: () => void };
 
 function GradientBackground(): ReactElement {
+  const gradientId = useId();
+
   return (
     <Svg
       style={StyleSheet.absoluteFill}
@@ -36,12 +38,12 @@ function GradientBackground(): ReactElement {
       preserveAspectRatio="none"
     >
       <Defs>
-        <LinearGradient id="weather" x1="0" y1="0" x2="1" y2="1">
+        <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
           <Stop offset="0" stopColor={GRADIENT_COLORS.start} />
           <Stop offset="1" stopColor={GRADIENT_COLORS.end} />
         </LinearGradient>
       </Defs>
-      <Rect width="1" height="1" fill="url(#weather)" />
+      <Rect width="1" height="1" fill={`url(#${gradientId})`} />
     </Svg>
   );
 }

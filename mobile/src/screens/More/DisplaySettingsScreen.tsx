@@ -21,6 +21,7 @@ export function DisplaySettingsScreen(): ReactElement {
     <Screen title={t('settings.display')}>
       <SectionHeader title={t('settings.textSize')} />
       <ChipGroup
+        isWrapping
         label={t('settings.textSize')}
         options={TEXT_SCALES.map((value) => ({
           value,
