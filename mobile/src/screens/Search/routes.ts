@@ -1,1 +1,5 @@
-export const searchScreens = {};
+import { SearchScreen } from './SearchScreen';
+
+export const searchScreens = {
+  Search: { screen: SearchScreen, linking: 'search' },
+};

@@ -1,0 +1,112 @@
+import { type ReactElement, useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChipGroup } from '../../components/Chip';
+import { EmptyState } from '../../components/EmptyState';
+import { GroupedList, type ListSection } from '../../components/GroupedList';
+import { useResultAnnouncement } from '../../components/hooks/accessibility';
+import { useNow } from '../../components/hooks/useNow';
+import { ListRow } from '../../components/ListRow';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { ListSkeleton } from '../../components/Skeleton';
+import { joinSpokenParts } from '../../utils/text';
+import { APP_SCREENS } from './appScreens';
+import { type ResultKind, ResultRow } from './ResultRows';
+import { type MatchesByKind, useSearchResults } from './useSearchResults';
+
+const PREVIEW_ROW_COUNT = 3;
+const SUGGESTION_COUNT = 6;
+
+/** Without an item, the row leads to all matches of its kind. */
+type Row = { kind: ResultKind; item?: MatchesByKind[ResultKind][number] };
+
+function getRowKey({ kind, item }: Row): string {
+  return `${kind}:${item?.id ?? 'all'}`;
+}
+
+function listRows(kind: ResultKind, items: MatchesByKind[ResultKind], limit: number): Row[] {
+  // The link to all matches never stands in for a single row.
+  const isTruncated = items.length > limit + 1;
+  const rows = (isTruncated ? items.slice(0, limit) : items).map((item) => ({ kind, item }));
+  return isTruncated ? [...rows, { kind }] : rows;
+}
+
+export function SearchScreen(): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const [typedQuery, setTypedQuery] = useState('');
+  const [chosenKind, setChosenKind] = useState<ResultKind>();
+  const query = useDeferredValue(typedQuery.trim());
+  const { matchesByKind, isLoading, cachedQuery } = useSearchResults(query, now);
+
+  const countMatches = (kind: ResultKind): number => matchesByKind[kind].length;
+  const kinds = (Object.keys(matchesByKind) as ResultKind[]).filter(countMatches);
+  const selectedKind = kinds.find((kind) => kind === chosenKind);
+  const visibleKinds = selectedKind ? [selectedKind] : kinds;
+  const matchCount = visibleKinds.reduce((sum, kind) => sum + countMatches(kind), 0);
+  useResultAnnouncement(query === '' || isLoading ? undefined : matchCount);
+
+  const rowLimit = visibleKinds.length > 1 ? PREVIEW_ROW_COUNT : Infinity;
+  const suggestions = listRows('screens', APP_SCREENS.slice(0, SUGGESTION_COUNT), Infinity);
+  const sections: ListSection<Row>[] =
+    query === ''
+      ? [{ title: t('search.suggestions'), items: suggestions }]
+      : visibleKinds.map((kind) => ({
+          title: t(`search.kinds.${kind}`),
+          items: listRows(kind, matchesByKind[kind], rowLimit),
+        }));
+
+  const changeQuery = (text: string): void => {
+    setTypedQuery(text);
+    if (text === '') setChosenKind(undefined);
+  };
+
+  const renderRow = ({ kind, item }: Row): ReactElement => {
+    if (item) return <ResultRow kind={kind} item={item} now={now} />;
+    const title = t('search.showAll', { total: countMatches(kind) });
+    const label = joinSpokenParts(title, t(`search.kinds.${kind}`));
+    return <ListRow title={title} label={label} onPress={() => setChosenKind(kind)} />;
+  };
+
+  const kindFilter = kinds.length > 1 && (
+    <ChipGroup
+      label={t('search.kindFilter')}
+      options={[
+        { value: undefined, title: t('common.all') },
+        ...kinds.map((value) => ({ value, title: t(`search.kinds.${value}`) })),
+      ]}
+      value={selectedKind}
+      onChange={setChosenKind}
+    />
+  );
+  const noMatchesState = (
+    <EmptyState
+      artwork={{ icon: 'search', palette: 'blue' }}
+      title={t('common.noMatchesTitle')}
+      message={t('search.noMatchesMessage')}
+      action={{ title: t('common.clearSearch'), onPress: () => changeQuery('') }}
+    />
+  );
+
+  return (
+    <Screen title={t('search.title')} isScrollable={false}>
+      <SearchField
+        autoFocus
+        label={t('search.field')}
+        value={typedQuery}
+        onChangeText={changeQuery}
+      />
+      {kindFilter}
+      <OfflineBanner query={cachedQuery} />
+      <GroupedList
+        key={selectedKind}
+        sections={sections}
+        getKey={getRowKey}
+        renderRow={renderRow}
+        emptyState={isLoading ? <ListSkeleton rowCount={3} /> : noMatchesState}
+      />
+    </Screen>
+  );
+}
