@@ -9,7 +9,7 @@ from fastapi import Depends, FastAPI
 from starlette.middleware.cors import CORSMiddleware
 from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 
-from tilia.core import health
+from tilia.core import health, metrics
 from tilia.core.body_limit import MEGABYTE, BodyLimitMiddleware
 from tilia.core.database import get_engine
 from tilia.core.listener import database_listener
@@ -19,6 +19,7 @@ from tilia.core.rate_limit import limit_address_writes
 from tilia.core.settings import get_settings
 from tilia.features import import_feature_modules, load_models
 from tilia.notifications.signals import SignalSocketMiddleware
+from tilia.staff.upload_guard import UploadGuardMiddleware
 
 API_PREFIX = "/api/v1"
 ADMIN_PREFIX = f"{API_PREFIX}/admin"
@@ -60,6 +61,7 @@ def create_routed_app() -> FastAPI:
             module.router, prefix=API_PREFIX, dependencies=[Depends(limit_address_writes)]
         )
     app.include_router(health.router)
+    app.include_router(metrics.router)
     for module in import_feature_modules("root_routes"):
         app.include_router(module.router, include_in_schema=False)
     for module in import_feature_modules("admin_routes"):
@@ -80,6 +82,8 @@ def create_app() -> FastAPI:
         compresslevel=6,
         exclude_content_types=(*DEFAULT_EXCLUDED_CONTENT_TYPES, "application/pdf"),
     )
+    staff_upload_paths = {path for path in UPLOAD_LIMITS_BY_PATH if path.startswith(ADMIN_PREFIX)}
+    app.add_middleware(UploadGuardMiddleware, paths=staff_upload_paths)
     app.add_middleware(BodyLimitMiddleware, limits_by_path=UPLOAD_LIMITS_BY_PATH)
     app.add_middleware(RequestLogMiddleware)
     if cors_origins := get_settings().cors_origins:

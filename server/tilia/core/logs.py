@@ -9,6 +9,7 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from structlog.typing import EventDict
 
 from tilia.core.errors import InternalServerError
+from tilia.core.metrics import REQUEST_DURATION
 from tilia.core.problems import build_problem_response
 
 logger = structlog.get_logger()
@@ -39,7 +40,7 @@ def configure_logging() -> None:
 
 
 class RequestLogMiddleware:
-    """Logs writes and failed requests by route name, and turns a crash into a problem document."""
+    """Times every request, logs writes and failures, and turns a crash into a problem document."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
@@ -64,11 +65,14 @@ class RequestLogMiddleware:
             if not status:
                 problem = InternalServerError(f"unhandled {type(error).__name__}")
                 await build_problem_response(Request(scope), problem)(scope, receive, send_message)
+        route_name = getattr(scope.get("route"), "name", "unmatched")
+        duration_seconds = time.perf_counter() - started_at
+        REQUEST_DURATION.labels(route_name, status).observe(duration_seconds)
         if scope["method"] != "GET" or status >= 400:
             logger.info(
                 "request_finished",
                 method=scope["method"],
-                route=getattr(scope.get("route"), "name", None),
+                route=route_name,
                 status=status,
-                duration_ms=round((time.perf_counter() - started_at) * 1000),
+                duration_ms=round(duration_seconds * 1000),
             )

@@ -30,6 +30,8 @@ class Settings(BaseSettings):
     cors_origins: list[str] = []
     # Feed hosts that may resolve to a private address.
     feed_allowed_hosts: list[str] = []
+    # The bearer token of `GET /metrics`, which does not exist without one.
+    metrics_token: str | None = None
     database_pool_size: PositiveInt = 10
     address_writes_per_hour: PositiveInt = 600
     address_bookings_per_day: PositiveInt = 30

@@ -1,0 +1,28 @@
+import pytest
+
+from tilia.core.settings import get_settings
+
+
+@pytest.fixture
+def metrics_token(monkeypatch):
+    monkeypatch.setattr(get_settings(), "metrics_token", "secret")
+
+
+async def test_metrics_count_requests_by_route(client, metrics_token):
+    await client.get("/api/v1/news")
+
+    response = await client.get("/metrics", headers={"Authorization": "Bearer secret"})
+
+    assert 'tilia_request_duration_seconds_count{route="list_news",status="200"}' in response.text
+
+
+async def test_metrics_refuse_a_wrong_token(client, metrics_token):
+    response = await client.get("/metrics", headers={"Authorization": "Bearer guess"})
+
+    assert response.status_code == 404
+
+
+async def test_metrics_do_not_exist_without_a_configured_token(client):
+    response = await client.get("/metrics", headers={"Authorization": "Bearer None"})
+
+    assert response.status_code == 404
