@@ -101,6 +101,35 @@ async def test_only_a_temporary_rejection_is_retried(smtp_server, reply_code, ex
     assert len(smtp_server.messages) == expected_count
 
 
+async def test_international_domain_is_sent_in_ascii(smtp_server):
+    await enqueue_mail(recipient="jana@háčky.example", reply_to="eva@háčky.example")
+
+    await send_pending_mail()
+
+    [message] = smtp_server.messages
+    expected_domain = "háčky.example".encode("idna").decode()
+    assert message["To"] == f"jana@{expected_domain}"
+    assert message["Reply-To"] == f"eva@{expected_domain}"
+
+
+async def test_sender_name_can_be_czech(smtp_server, monkeypatch):
+    monkeypatch.setattr(get_settings(), "mail_from", "Úřad městské části <office@example.org>")
+    await enqueue_mail()
+
+    await send_pending_mail()
+
+    assert smtp_server.messages[0]["From"] == "Úřad městské části <office@example.org>"
+
+
+async def test_mail_that_cannot_be_encoded_does_not_block_other_mail(smtp_server):
+    await enqueue_mail(recipient="not an address")
+    await enqueue_mail()
+
+    await send_pending_mail()
+
+    assert [message["To"] for message in smtp_server.messages] == ["jana@example.org"]
+
+
 async def test_line_break_in_the_subject_adds_no_header(smtp_server):
     await enqueue_mail(subject="Hello\r\nBcc: other@example.org")
 

@@ -93,6 +93,11 @@ async def send_next_mail(session: AsyncSession) -> bool:
         logger.warning("smtp_unavailable", error_type=type(error).__name__)
         mail.attempt_count += 1
         return False
+    except Exception as error:
+        # A mail that cannot be encoded would otherwise block the outbox on every run.
+        logger.error("mail_invalid", mail_id=str(mail.id), exc_info=error)
+        mail.attempt_count += 1
+        mail.next_attempt_at = None
     else:
         await session.delete(mail)
     return True

@@ -9,6 +9,7 @@ from email.utils import format_datetime, parseaddr
 from typing import cast
 from urllib.parse import unquote
 
+from email_validator import validate_email
 from pydantic import AnyUrl
 
 from tilia.core.settings import get_settings
@@ -19,12 +20,18 @@ DEFAULT_PORTS_BY_SCHEME = {"smtp": 25, "smtp+starttls": 587, "smtps": 465}
 
 
 class MailRejectedError(Exception):
-    """The server is working, but did not accept this recipient or content."""
+    """The server is reachable, but this one mail did not get through."""
 
-    def __init__(self, reply_code: int) -> None:
+    def __init__(self, reply_code: int | None) -> None:
         super().__init__(f"SMTP server replied {reply_code}")
         self.reply_code = reply_code
-        self.is_permanent = reply_code >= 500
+        self.is_permanent = reply_code is not None and reply_code >= 500
+
+
+def encode_address(address: str) -> str:
+    """Return `address` with an ASCII domain: few relays accept an international one."""
+    validated_address = validate_email(address, check_deliverability=False, allow_smtputf8=False)
+    return validated_address.ascii_email or address
 
 
 def build_message(mail: OutboxMail) -> EmailMessage:
@@ -32,9 +39,9 @@ def build_message(mail: OutboxMail) -> EmailMessage:
     sender_domain = parseaddr(sender)[1].rpartition("@")[2]
     message = EmailMessage(SMTP)
     message["From"] = sender
-    message["To"] = mail.recipient
+    message["To"] = encode_address(mail.recipient)
     if mail.reply_to:
-        message["Reply-To"] = mail.reply_to
+        message["Reply-To"] = encode_address(mail.reply_to)
     message["Subject"] = mail.subject
     message["Date"] = format_datetime(mail.created_at)
     # The same in every attempt, so that a mailbox can discard a repeated delivery.
@@ -69,6 +76,7 @@ def open_connection(url: AnyUrl) -> smtplib.SMTP:
 def deliver_mail(mail: OutboxMail) -> None:
     """Raise `MailRejectedError`, or `OSError` when the server cannot take any mail."""
     url = get_settings().smtp_url
+    recipient = encode_address(mail.recipient)
     message = build_message(mail)
     with open_connection(url) as connection:
         if url.scheme == "smtp+starttls":
@@ -76,8 +84,10 @@ def deliver_mail(mail: OutboxMail) -> None:
         if url.username:
             connection.login(unquote(url.username), unquote(url.password or ""))
         try:
-            connection.send_message(message, to_addrs=[mail.recipient])
+            connection.send_message(message, to_addrs=[recipient])
         except smtplib.SMTPRecipientsRefused as error:
-            raise MailRejectedError(error.recipients[mail.recipient][0]) from error
+            raise MailRejectedError(error.recipients[recipient][0]) from error
         except smtplib.SMTPDataError as error:
             raise MailRejectedError(error.smtp_code) from error
+        except smtplib.SMTPServerDisconnected as error:
+            raise MailRejectedError(None) from error

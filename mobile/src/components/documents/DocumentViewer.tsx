@@ -6,7 +6,12 @@ import { useTranslation } from 'react-i18next';
 import type { DocumentRead } from '../../api/generated';
 import { getPlatformAdapters } from '../../platform';
 import type { DownloadDirectory } from '../../platform/downloads';
-import { cancelDownload, deleteDocument, getDocumentFile } from '../../sync/documentDownloads';
+import {
+  cancelDownload,
+  deleteDocument,
+  DownloadCancelledError,
+  getDocumentFile,
+} from '../../sync/documentDownloads';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Screen } from '../Screen';
@@ -36,7 +41,8 @@ export function DocumentViewer({
   const navigation = useNavigation();
   const { downloads } = getPlatformAdapters();
   const [isUnreadable, setIsUnreadable] = useState(false);
-  const { mutate: startDownload, isSuccess, isError } = useMutation({ mutationFn: downloadFile });
+  const { mutate: startDownload, isSuccess, error } = useMutation({ mutationFn: downloadFile });
+  const hasFailed = error !== null && !(error instanceof DownloadCancelledError);
   const file = getDocumentFile(document, directory);
 
   useEffect(() => startDownload(), [startDownload]);
@@ -57,7 +63,7 @@ export function DocumentViewer({
   };
 
   const renderContent = (): ReactElement => {
-    if (isError || isUnreadable) {
+    if (hasFailed || isUnreadable) {
       return <FailureState isUnreadable={isUnreadable} onRetry={handleRetry} />;
     }
     if (!isSuccess) return <DownloadingState document={document} onCancel={handleCancel} />;

@@ -10,8 +10,8 @@ export const suggestions = defineMessages({
     emailHint: 'Only if you would like a reply.',
     send: 'Send suggestion',
     sent: 'Thank you. Your suggestion has been sent.',
-    faultTitle: 'Is something broken in the street?',
-    faultMessage: 'Report a fault instead, and follow its repair.',
+    faultTitle: 'Something broken outside?',
+    faultMessage: 'Report a fault instead.',
   },
   cs: {
     title: 'Námět',
@@ -21,7 +21,7 @@ export const suggestions = defineMessages({
     emailHint: 'Jen pokud chcete odpověď.',
     send: 'Odeslat námět',
     sent: 'Děkujeme. Váš námět jsme odeslali.',
-    faultTitle: 'Je něco rozbité v ulici?',
-    faultMessage: 'Nahlaste raději závadu a sledujte její opravu.',
+    faultTitle: 'Něco je venku rozbité?',
+    faultMessage: 'Nahlaste raději závadu.',
   },
 });

@@ -16,12 +16,19 @@ import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { DateTile } from '../../components/Tiles';
 import { useTheme } from '../../theme';
-import { formatDay } from '../../utils/dateFormat';
+import { capitalizeText, formatDay } from '../../utils/dateFormat';
 import { type Day, getDistrictDay, shiftDay } from '../../utils/districtTime';
 import { buildSearchIndex, queryIndex } from '../../utils/searchIndex';
 import { joinDetails, joinSpokenParts } from '../../utils/text';
 
 const RECENT_DAY_COUNT = 7;
+const MAX_ROW_TITLE_LENGTH = 140;
+
+function shortenTitle(title: string): string {
+  return title.length > MAX_ROW_TITLE_LENGTH
+    ? `${title.slice(0, MAX_ROW_TITLE_LENGTH).trimEnd()}…`
+    : title;
+}
 
 type NoticeRowProps = { notice: NoticeRead; departmentName?: string; today: Day };
 
@@ -34,13 +41,14 @@ function NoticeRow({ notice, departmentName, today }: NoticeRowProps): ReactElem
     formatDay(day, isThisYear(day) ? 'dayMonth' : 'withYear');
   const posting = t('notices.postedOn', { date: formatDate(notice.postedAt) });
   const removal = notice.removeAt && t('notices.until', { date: formatDate(notice.removeAt) });
-  // The date tile shows neither a year nor fits beside large text.
+  // The date tile has no year, and does not fit beside large text.
   const isPostingInText = isLargeText || !isThisYear(notice.postedAt);
+  const period = joinDetails(isPostingInText && posting, removal);
 
   return (
     <ListRow
-      title={notice.title}
-      subtitle={joinDetails(departmentName, isPostingInText && posting, removal)}
+      title={shortenTitle(notice.title)}
+      subtitle={[departmentName, capitalizeText(period)].filter(Boolean).join('\n')}
       label={joinSpokenParts(notice.title, departmentName, posting, removal)}
       leading={!isLargeText && <DateTile day={notice.postedAt} caption="monthShort" />}
       onPress={() => navigation.navigate('NoticeDetail', { id: notice.id })}
