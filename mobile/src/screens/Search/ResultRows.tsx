@@ -94,10 +94,8 @@ function PlaceRow({ item, now }: RowProps<PlaceRead>): ReactElement {
     <ListRow
       {...PLACE_APPEARANCES[item.type]}
       title={item.name}
-      subtitle={joinDetails(
-        t(`map.types.${item.type}`),
-        formatPlaceWindow(item, now) ?? item.address,
-      )}
+      subtitle={placementWindow ? `${summary}\n${placementWindow}` : summary}
+      label={joinSpokenParts(item.name, summary, placementWindow)}
       onPress={() => navigation.navigate('PlaceDetail', { id: item.id })}
     />
   );

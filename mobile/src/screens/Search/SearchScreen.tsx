@@ -11,6 +11,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { ListSkeleton } from '../../components/Skeleton';
+import { useTheme } from '../../theme';
 import { joinSpokenParts } from '../../utils/text';
 import { APP_SCREENS } from './appScreens';
 import { type ResultKind, ResultRow } from './ResultRows';
@@ -35,6 +36,7 @@ function listRows(kind: ResultKind, items: MatchesByKind[ResultKind], limit: num
 
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const now = useNow();
   const [typedQuery, setTypedQuery] = useState('');
   const [chosenKind, setChosenKind] = useState<ResultKind>();
@@ -81,6 +83,13 @@ export function SearchScreen(): ReactElement {
       onChange={setChosenKind}
     />
   );
+  // In large text these scroll away, or they and the keyboard would cover every result.
+  const filterAndStatus = (
+    <>
+      {kindFilter}
+      <OfflineBanner query={cachedQuery} />
+    </>
+  );
   const noMatchesState = (
     <EmptyState
       artwork={{ icon: 'search', palette: 'blue' }}
@@ -98,10 +107,10 @@ export function SearchScreen(): ReactElement {
         value={typedQuery}
         onChangeText={changeQuery}
       />
-      {kindFilter}
-      <OfflineBanner query={cachedQuery} />
+      {!isLargeText && filterAndStatus}
       <GroupedList
         key={selectedKind}
+        header={isLargeText && filterAndStatus}
         sections={sections}
         getKey={getRowKey}
         renderRow={renderRow}

@@ -1,9 +1,9 @@
-import type { useNavigation } from '@react-navigation/native';
+import type { NavigationProp } from '@react-navigation/native';
 
 import type { IconName } from '../../components/Icon';
 import type { search } from '../../i18n/messages/search';
 
-type Navigation = Pick<ReturnType<typeof useNavigation>, 'navigate'>;
+type Navigation = Pick<NavigationProp<ReactNavigation.RootParamList>, 'navigate'>;
 
 /** A screen of the app as a search result. Its title and keywords are `search.screens.<id>`. */
 export type AppScreen = {
