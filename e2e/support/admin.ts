@@ -22,7 +22,9 @@ export async function submitSignIn(page: Page, email: string, password: string):
 
 /** Returns one line for each element that violates an axe rule. */
 export async function findAxeViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // Legacy mode skips a second page that only iframes need.
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const { violations } = await axe.analyze();
   return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
 }
 
