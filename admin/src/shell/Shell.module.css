@@ -4,6 +4,7 @@
 
 .sidebar {
   position: sticky;
+  z-index: 10;
   top: 0;
   display: flex;
   flex: 0 0 15rem;

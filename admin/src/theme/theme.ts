@@ -40,6 +40,8 @@ export const theme = createTheme({
     InputWrapper: {
       defaultProps: { inputWrapperOrder: ['label', 'input', 'description', 'error'] },
     },
+    // Both defaults would put a menu's content outside its ARIA role and landmark.
+    Menu: { defaultProps: { withInitialFocusPlaceholder: false, withinPortal: false } },
     Modal: {
       defaultProps: { centered: true, radius: 'lg', padding: 'lg', withCloseButton: false },
     },

@@ -15,6 +15,11 @@
   background: transparent;
 }
 
+.controlsGroup {
+  flex-wrap: wrap;
+  background: transparent;
+}
+
 .control:not(:hover, [data-active]) {
   background: transparent;
 }

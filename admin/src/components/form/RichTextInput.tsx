@@ -58,7 +58,7 @@ export function RichTextInput({ label, value = '', onChange, error }: Props): Re
           <Text size="xs" fw={500} c="dimmed" flex={1} aria-hidden>
             {label}
           </Text>
-          <RichTextEditor.ControlsGroup bg="transparent">
+          <RichTextEditor.ControlsGroup>
             <RichTextEditor.Bold />
             <RichTextEditor.Italic />
             <RichTextEditor.H2 />

@@ -54,7 +54,7 @@ export default defineTranslations('audit', en, {
     feeds: 'Zdroj dat',
     import_runs: 'Import',
     life_situations: 'Životní situace',
-    magazine_issues: 'Časopis',
+    magazine_issues: 'Zpravodaj',
     news_items: 'Aktualita',
     notices: 'Úřední deska',
     officer_areas: 'Strážník',
