@@ -109,6 +109,7 @@ DEMO_REPORTS = (
         is_own=True,
         follower_count=3,
     ),
+    DemoReport(66, "in_progress", "lighting", "náměstí Míru 37", "The corner lamp is out."),
     DemoReport(58, "sent", "lighting", "Nádražní 8", "Three lamps flicker all night."),
     DemoReport(52, "sent", "bench", "náměstí Míru 2", "Two slats are missing."),
     DemoReport(45, "accepted", "waste", "Havlíčkova 37", "Builders' rubble on the grass verge."),

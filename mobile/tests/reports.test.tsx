@@ -90,6 +90,16 @@ test('a typed address submits while the position never arrives', async () => {
   expect(screen.getByText(REPORT_ID_PATTERN)).toBeOnTheScreen();
 });
 
+test('the notification permission is requested once a report has its ID', async () => {
+  device.localNotifications.permission = 'undetermined';
+  await openForm();
+  await fillForm();
+
+  await sendReport();
+
+  await waitFor(() => expect(device.localNotifications.permission).toBe('granted'));
+});
+
 test('the gallery stays available when the camera is denied', async () => {
   device.photos.cameraResult = 'denied';
   await openForm();

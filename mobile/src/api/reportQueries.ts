@@ -5,7 +5,7 @@ import {
   listFollowedReportsOptions,
   listOwnReportsOptions,
 } from './generated/@tanstack/react-query.gen';
-import { persistQuery, queryClient, refreshQuery } from './queryClient';
+import { persistQuery, queryClient } from './queryClient';
 
 type ReportPage<Report> = { items: Report[]; nextCursor: string | null };
 
@@ -17,13 +17,6 @@ export function isOpenStatus(status: ReportStatus): boolean {
 export function useActiveReportCount(): number {
   const reports = useQuery(listOwnReportsOptions()).data?.items ?? [];
   return reports.filter((report) => isOpenStatus(report.status)).length;
-}
-
-export async function refreshReports(): Promise<void> {
-  await Promise.all([
-    refreshQuery(listOwnReportsOptions()),
-    refreshQuery(listFollowedReportsOptions()),
-  ]);
 }
 
 function prependReport<Report extends { id: string }>(

@@ -5,7 +5,7 @@ CATEGORY_LABELS = {
     ReportCategory.BENCH: LocalizedText(en="Bench", cs="Lavička"),
     ReportCategory.LIGHTING: LocalizedText(en="Lighting", cs="Osvětlení"),
     ReportCategory.WASTE: LocalizedText(en="Waste", cs="Odpad"),
-    ReportCategory.ROAD: LocalizedText(en="Road", cs="Komunikace"),
+    ReportCategory.ROAD: LocalizedText(en="Road", cs="Silnice"),
     ReportCategory.GREENERY: LocalizedText(en="Greenery", cs="Zeleň"),
     ReportCategory.OTHER: LocalizedText(en="Other", cs="Jiné"),
 }

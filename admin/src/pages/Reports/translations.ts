@@ -120,7 +120,7 @@ export default defineTranslations('reports', en, {
     bench: 'Lavička',
     lighting: 'Osvětlení',
     waste: 'Odpad',
-    road: 'Komunikace',
+    road: 'Silnice',
     greenery: 'Zeleň',
     other: 'Jiné',
   },

@@ -15,6 +15,7 @@ import {
   type LocalReport,
   useLocalReportStore,
 } from '../../storage/localReportStore';
+import { requestNotificationPermission } from '../../sync/notificationPermission';
 import { flushReportQueue, useUploadStore } from '../../sync/reportQueue';
 import { createStyles, RADIUS } from '../../theme';
 import { formatDateTime } from '../../utils/dateFormat';
@@ -27,7 +28,10 @@ function SentReport({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const idLabel = t('reports.delivery.reportId');
-  useEffect(() => playSuccessHaptic(), []);
+  useEffect(() => {
+    playSuccessHaptic();
+    void requestNotificationPermission();
+  }, []);
 
   return (
     <Screen

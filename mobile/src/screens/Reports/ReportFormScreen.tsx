@@ -22,6 +22,7 @@ import {
   saveReportDraft,
   useLocalReportStore,
 } from '../../storage/localReportStore';
+import { requestNotificationPermission } from '../../sync/notificationPermission';
 import { enqueueReport } from '../../sync/reportQueue';
 import { CATEGORY_ICONS } from './appearance';
 import { CategoryGrid } from './CategoryGrid';
@@ -85,6 +86,7 @@ export function ReportFormScreen({ route }: ReportFormScreenProps): ReactElement
     if (hasOwnContent && !(await confirmDiscard(t('reports.nearby.discardMessage')))) return;
     showSuccessToast(t('reports.nearby.followed'));
     navigation.dispatch(StackActions.replace('ReportDetail', { id }));
+    void requestNotificationPermission();
     await deleteLocalReport(localId);
   }
 
