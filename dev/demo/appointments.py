@@ -1,5 +1,6 @@
 from datetime import date, timedelta
 from random import Random
+from typing import NamedTuple
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -8,7 +9,7 @@ from dev.demo.district import DEMO_INSTALL_ID
 from tilia.appointments.admin_schemas import ClosureWrite, CounterWrite, OpeningPeriod
 from tilia.appointments.availability import load_schedule
 from tilia.appointments.counters import create_closure, create_counter
-from tilia.appointments.models import Appointment, AppointmentStatus, Counter
+from tilia.appointments.models import Appointment, AppointmentStatus, Counter, CounterIcon
 from tilia.appointments.schedule import Interval, Schedule, build_day_interval, generate_slots
 from tilia.appointments.service import CODE_ALPHABET, CODE_LENGTH
 from tilia.core.install_id import hash_install_id
@@ -28,27 +29,80 @@ FULL_WEEK = OFFICE_DAYS | {
     5: [MORNING],
 }
 
-# Name, department, room, slot length, hours, what to bring, typical matters.
+
+class DemoCounter(NamedTuple):
+    name: str
+    department_name: str
+    icon: CounterIcon
+    room: str
+    slot_minutes: int
+    periods_by_weekday: dict[int, list[tuple[str, str]]]
+    bring_text: str
+    matters: tuple[str, ...]
+
+
 COUNTERS = (
-    ("ID cards and passports", "Citizen Services", "104", 20, FULL_WEEK,
-     "Your current ID card or birth certificate. We take the photo here.",
-     ("A new ID card", "A passport for my daughter", "Collecting a passport", "Lost ID card")),
-    ("Permanent residence", "Citizen Services", "106", 20, FULL_WEEK,
-     "Your ID card, and your lease or proof that you own the flat.",
-     ("Moving in from Brno", "Registering a newborn", "Change of address")),
-    ("Weddings and certificates", "Registry Office", "112", 30, FULL_WEEK,
-     "ID cards and birth certificates of both partners.",
-     ("A wedding in September", "A copy of a birth certificate")),
-    ("Parking permits", "Transport", "212", 15, OFFICE_DAYS,
-     "Your ID card and the vehicle's registration certificate.",
-     ("A resident's permit", "A new number plate", "Renewing a permit")),
-    ("Dog and local fees", "Finance", "118", 15, OFFICE_DAYS,
-     "Your ID card and the dog's vaccination card with its chip number.",
-     ("Registering a puppy", "A fee for a front garden")),
-    ("Trade licences", "Trade Licensing", "121", 30, FULL_WEEK,
-     "Your ID card and proof of qualification, if the trade needs one.",
-     ("Starting a trade", "Suspending a trade")),
-)  # fmt: skip
+    DemoCounter(
+        "ID cards and passports",
+        "Citizen Services",
+        CounterIcon.ID_CARD,
+        "104",
+        20,
+        FULL_WEEK,
+        "Your current ID card or birth certificate. We take the photo here.",
+        ("A new ID card", "A passport for my daughter", "Collecting a passport", "Lost ID card"),
+    ),
+    DemoCounter(
+        "Permanent residence",
+        "Citizen Services",
+        CounterIcon.HOME,
+        "106",
+        20,
+        FULL_WEEK,
+        "Your ID card, and your lease or proof that you own the flat.",
+        ("Moving in from Brno", "Registering a newborn", "Change of address"),
+    ),
+    DemoCounter(
+        "Weddings and certificates",
+        "Registry Office",
+        CounterIcon.FAMILY,
+        "112",
+        30,
+        FULL_WEEK,
+        "ID cards and birth certificates of both partners.",
+        ("A wedding in September", "A copy of a birth certificate"),
+    ),
+    DemoCounter(
+        "Parking permits",
+        "Transport",
+        CounterIcon.CAR,
+        "212",
+        15,
+        OFFICE_DAYS,
+        "Your ID card and the vehicle’s registration certificate.",
+        ("A resident’s permit", "A new number plate", "Renewing a permit"),
+    ),
+    DemoCounter(
+        "Dog and local fees",
+        "Finance",
+        CounterIcon.PET,
+        "118",
+        15,
+        OFFICE_DAYS,
+        "Your ID card and the dog’s vaccination card with its chip number.",
+        ("Registering a puppy", "A fee for a front garden"),
+    ),
+    DemoCounter(
+        "Trade licences",
+        "Trade Licensing",
+        CounterIcon.BUSINESS,
+        "121",
+        30,
+        FULL_WEEK,
+        "Your ID card and proof of qualification, if the trade needs one.",
+        ("Starting a trade", "Suspending a trade"),
+    ),
+)
 MEN = ("Petr", "Martin", "Tomáš", "Jakub", "Pavel", "Ondřej", "David", "Filip", "Josef", "Karel")
 WOMEN = ("Lucie", "Eva", "Hana", "Tereza", "Věra", "Marie", "Zuzana", "Klára", "Anna", "Iva")
 SURNAMES = ("Dvořák", "Horák", "Beneš", "Kolář", "Urban", "Král", "Zeman", "Čech", "Mach", "Holub")
@@ -138,29 +192,34 @@ async def seed_training_closure(session: AsyncSession) -> None:
     )
 
 
+async def seed_counter(session: AsyncSession, demo_counter: DemoCounter) -> Counter:
+    values = CounterWrite(
+        name=demo_counter.name,
+        department_id=await get_department_id(session, demo_counter.department_name),
+        icon=demo_counter.icon,
+        room=demo_counter.room,
+        slot_minutes=demo_counter.slot_minutes,
+        bring_text=demo_counter.bring_text,
+        weekly_hours=[
+            OpeningPeriod(weekday=weekday, opens_at=opens_at, closes_at=closes_at)
+            for weekday, periods in demo_counter.periods_by_weekday.items()
+            for opens_at, closes_at in periods
+        ],
+    )
+    return await create_counter(session, values)
+
+
 async def seed_appointments(session: AsyncSession) -> None:
     """Insert bookings directly: the service refuses past slots and would mail each resident."""
     random = Random(7)
     await seed_training_closure(session)
     bookings_by_counter_name = {}
-    for name, department, room, minutes, hours, bring_text, matters in COUNTERS:
-        values = CounterWrite(
-            name=name,
-            department_id=await get_department_id(session, department),
-            room=room,
-            slot_minutes=minutes,
-            bring_text=bring_text,
-            weekly_hours=[
-                OpeningPeriod(weekday=weekday, opens_at=opens_at, closes_at=closes_at)
-                for weekday, periods in hours.items()
-                for opens_at, closes_at in periods
-            ],
-        )
-        counter = await create_counter(session, values)
+    for demo_counter in COUNTERS:
+        counter = await seed_counter(session, demo_counter)
         schedule = await load_schedule(session, counter)
-        appointments = build_bookings(random, counter, schedule, matters)
+        appointments = build_bookings(random, counter, schedule, demo_counter.matters)
         session.add_all(appointments)
-        bookings_by_counter_name[name] = appointments
+        bookings_by_counter_name[counter.name] = appointments
     assign_to_demo_device(bookings_by_counter_name["ID cards and passports"][-8])
     add_to_call_list(bookings_by_counter_name["Permanent residence"][-1], "+420200000201")
     add_to_call_list(bookings_by_counter_name["Trade licences"][-1], "+420200000202")

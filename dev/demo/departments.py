@@ -5,12 +5,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from tilia.departments.schemas import DepartmentWrite
 from tilia.departments.service import create_department, find_department_by_name
 
-OFFICE_DAYS = "Monday and Wednesday 8:00–12:00, 13:00–18:00\nOther days by arrangement"
-FULL_WEEK = (
-    "Monday and Wednesday 8:00–12:00, 13:00–18:00\n"
-    "Tuesday and Thursday 8:00–12:00, 13:00–15:00\n"
-    "Friday 8:00–12:00"
-)
+OFFICE_DAYS = "Mon, Wed 8:00–12:00, 13:00–18:00\nOther days by arrangement"
+FULL_WEEK = "Mon, Wed 8:00–12:00, 13:00–18:00\nTue, Thu 8:00–12:00, 13:00–15:00\nFri 8:00–12:00"
 
 # Name, mailbox, room, hours, agenda.
 DEPARTMENTS = (

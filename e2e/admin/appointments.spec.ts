@@ -52,7 +52,7 @@ test('shorter hours are saved only after the affected bookings are confirmed', a
 
   await page.getByLabel(`${weekday}: opens`).fill('11:00');
   await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByText('Review them and confirm their cancellation.').first()).toBeVisible();
+  await expect(page.getByText('Review them and confirm their cancellation.')).toBeVisible();
   expect(await findAxeViolations(page)).toEqual([]);
   await page.getByLabel('Cancel these bookings and notify the residents').check();
   await page.getByRole('button', { name: 'Save' }).click();

@@ -132,6 +132,18 @@ describe('booking', () => {
     expect(await runServerCommand('count_appointments')).toBe(1);
   });
 
+  it('starts with the name and contact of the latest appointment', async () => {
+    const { start } = await createOwnAppointment();
+    await openApp('book');
+
+    await pressControl(/^ID cards/);
+    await chooseTime(start, '10:00');
+    await pressControl(/^Continue with/);
+
+    expect(await screen.findByDisplayValue('Jana Nováková')).toBeOnTheScreen();
+    expect(screen.getByLabelText('E-mail or phone')).toHaveDisplayValue('jana@example.org');
+  });
+
   it('shows an invalid contact under its field', async () => {
     const { start } = await createCounter();
     await openApp('book');

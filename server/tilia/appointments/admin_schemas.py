@@ -5,7 +5,7 @@ from uuid import UUID
 
 from pydantic import Field, ValidationInfo, field_validator
 
-from tilia.appointments.models import MAX_SLOT_MINUTES
+from tilia.appointments.models import MAX_SLOT_MINUTES, CounterIcon
 from tilia.appointments.schemas import AppointmentCreate, AppointmentRead, CounterRead
 from tilia.core.errors import FieldError
 from tilia.core.language import Language, LocalizedText
@@ -67,6 +67,7 @@ class CounterHours(ApiModel):
 class CounterWrite(CounterHours):
     name: Title
     department_id: UUID
+    icon: CounterIcon = CounterIcon.DOCUMENT
     room: ShortText = ""
     bring_text: Annotated[Text, Field(max_length=1000)] = ""
     slot_minutes: int = Field(default=20, ge=5, le=MAX_SLOT_MINUTES)

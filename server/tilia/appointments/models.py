@@ -23,11 +23,23 @@ CHANGE_NOTICE = timedelta(hours=2)
 MAX_SLOT_MINUTES = 240
 
 
+class CounterIcon(StrEnum):
+    DOCUMENT = "document"
+    ID_CARD = "id_card"
+    HOME = "home"
+    FAMILY = "family"
+    CAR = "car"
+    PET = "pet"
+    BUSINESS = "business"
+    PAYMENT = "payment"
+
+
 class Counter(ContentEntity):
     __tablename__ = "counters"
 
     name: Mapped[str]
     department_id: Mapped[UUID] = mapped_column(ForeignKey("departments.id"), index=True)
+    icon: Mapped[CounterIcon]
     room: Mapped[str]
     bring_text: Mapped[str]
     slot_minutes: Mapped[int]

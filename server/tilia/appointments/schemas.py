@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from tilia.appointments.models import AppointmentStatus
+from tilia.appointments.models import AppointmentStatus, CounterIcon
 from tilia.core.contact import Contact
 from tilia.core.schemas import ApiModel, Instant, ShortText, Text
 
@@ -13,6 +13,7 @@ class CounterSummary(ApiModel):
     id: UUID
     name: str
     department_id: UUID
+    icon: CounterIcon
     room: str
     bring_text: str
     slot_minutes: int

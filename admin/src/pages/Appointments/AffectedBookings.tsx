@@ -1,7 +1,7 @@
 import { Checkbox, Table, Text } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AdminAppointmentRead } from '../../api/generated';
@@ -11,49 +11,26 @@ import type { FormFields } from '../../components/form/useSchemaForm';
 import { Section } from '../../components/Section';
 import { useDistrictTime } from '../../hooks/useDistrictTime';
 
+const FIELD = 'cancelAppointmentIds';
 const DEBOUNCE_MS = 300;
 
-type Props<Change> = {
-  form: FormFields;
-  /** The form values that decide which bookings are affected. */
-  change: Change;
-  fetchPreview: (change: Change) => Promise<{ data: { items: AdminAppointmentRead[] } }>;
+type AffectedListProps = {
+  appointments: AdminAppointmentRead[];
+  confirmedIds: string[];
+  error: ReactNode;
+  onChange: (confirmedIds: string[]) => void;
 };
 
-/** Lists the bookings that saving would cancel, and edits the form's `cancelAppointmentIds`. */
-export function AffectedBookings<Change>({
-  form,
-  change,
-  fetchPreview,
-}: Props<Change>): ReactElement {
+function AffectedList({
+  appointments,
+  confirmedIds,
+  error,
+  onChange,
+}: AffectedListProps): ReactElement {
   const { t } = useTranslation('appointments');
   const { formatDateTime } = useDistrictTime();
-  const {
-    value: confirmedIds,
-    error: saveError,
-    onChange,
-    ...inputProps
-  } = form.getInputProps('cancelAppointmentIds');
-  const [changeKey] = useDebouncedValue(JSON.stringify(change), DEBOUNCE_MS);
-  const {
-    data: appointments,
-    error,
-    refetch,
-  } = useQuery({
-    queryKey: ['affectedBookings', changeKey],
-    queryFn: async () => (await fetchPreview(change)).data.items,
-    gcTime: 0,
-  });
-
-  // A refused save means that a booking may have arrived since the preview was loaded.
-  useEffect(() => {
-    if (saveError) void refetch();
-  }, [saveError, refetch]);
-
-  // An incomplete form has no preview; saving it marks the invalid fields.
-  if (!appointments) return <ErrorAlert error={getProblem(error)?.status === 422 ? null : error} />;
-
   const affectedIds = appointments.map(({ id }) => id);
+
   if (affectedIds.length === 0) {
     return (
       <Text role="status" size="sm" c="dimmed" px="xs">
@@ -67,10 +44,9 @@ export function AffectedBookings<Change>({
         {t('affected.text')}
       </Text>
       <Checkbox
-        {...inputProps}
         label={t('affected.confirm')}
-        error={saveError}
-        checked={affectedIds.every((id) => (confirmedIds as string[]).includes(id))}
+        error={error}
+        checked={affectedIds.every((id) => confirmedIds.includes(id))}
         onChange={(event) => onChange(event.currentTarget.checked ? affectedIds : [])}
       />
       <Table
@@ -85,5 +61,49 @@ export function AffectedBookings<Change>({
         }}
       />
     </Section>
+  );
+}
+
+type Props<Change> = {
+  form: FormFields;
+  /** The form values that decide which bookings are affected. */
+  change: Change;
+  fetchPreview: (change: Change) => Promise<{ data: { items: AdminAppointmentRead[] } }>;
+};
+
+/** Lists the bookings that saving would cancel, and edits the form's `cancelAppointmentIds`. */
+export function AffectedBookings<Change>({
+  form,
+  change,
+  fetchPreview,
+}: Props<Change>): ReactElement {
+  const { value, error: saveError, onChange } = form.getInputProps(FIELD);
+  const [changeKey] = useDebouncedValue(JSON.stringify(change), DEBOUNCE_MS);
+  const { data, error, refetch } = useQuery({
+    queryKey: ['affectedBookings', changeKey],
+    queryFn: async () => (await fetchPreview(change)).data.items,
+    gcTime: 0,
+  });
+  // An incomplete form has no preview; saving it marks the invalid fields.
+  const previewError = getProblem(error)?.status === 422 ? null : error;
+
+  // A refused save means that a booking may have arrived since the preview was loaded.
+  useEffect(() => {
+    if (saveError) void refetch();
+  }, [saveError, refetch]);
+
+  return (
+    // The form focuses the element with this `data-path`, even before the preview has loaded.
+    <div data-path={FIELD} tabIndex={-1}>
+      <ErrorAlert error={previewError} />
+      {data && (
+        <AffectedList
+          appointments={data}
+          confirmedIds={value as string[]}
+          error={saveError}
+          onChange={onChange}
+        />
+      )}
+    </div>
   );
 }

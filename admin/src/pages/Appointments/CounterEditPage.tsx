@@ -1,4 +1,4 @@
-import { NumberInput, SimpleGrid, Switch, Textarea, TextInput } from '@mantine/core';
+import { NativeSelect, NumberInput, SimpleGrid, Switch, Textarea, TextInput } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +9,7 @@ import {
   previewCounterUpdate,
   updateCounter,
 } from '../../api/generated';
-import { zCounterUpdate } from '../../api/generated/zod.gen';
+import { zCounterIcon, zCounterUpdate } from '../../api/generated/zod.gen';
 import { DepartmentSelect } from '../../components/form/DepartmentSelect';
 import { EditPage } from '../../components/form/EditPage';
 import { pickSchemaFields } from '../../components/form/formValues';
@@ -33,6 +33,7 @@ export function CounterEditPage(): ReactElement {
       defaultValues={{
         name: '',
         departmentId: '',
+        icon: 'document',
         room: '',
         bringText: '',
         slotMinutes: 20,
@@ -72,9 +73,14 @@ export function CounterEditPage(): ReactElement {
         <>
           <Section>
             <TextInput label={t('counters.name')} {...form.getInputProps('name')} />
-            <SimpleGrid cols={{ sm: 2 }} spacing="sm">
+            <SimpleGrid cols={{ sm: 3 }} spacing="sm">
               <DepartmentSelect {...form.getInputProps('departmentId')} />
               <TextInput label={t('counters.roomLabel')} {...form.getInputProps('room')} />
+              <NativeSelect
+                label={t('counters.icon')}
+                data={zCounterIcon.options.map((value) => ({ value, label: t(`icons.${value}`) }))}
+                {...form.getInputProps('icon')}
+              />
             </SimpleGrid>
             <Textarea
               label={t('counters.bringText')}

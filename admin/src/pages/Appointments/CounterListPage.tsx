@@ -10,6 +10,7 @@ import { ListRow } from '../../components/list/ListRow';
 import { PagedList } from '../../components/list/PagedList';
 import { Page } from '../../components/Page';
 import { StatusBadge } from '../../components/StatusBadge';
+import { COUNTER_ICONS } from './counterIcons';
 import { joinDetails } from './formatting';
 
 export function CounterListPage(): ReactElement {
@@ -35,10 +36,10 @@ export function CounterListPage(): ReactElement {
             text={t('counters.emptyText')}
           />
         }
-        renderRow={({ id, name, room, slotMinutes, horizonDays, isBookable }) => (
+        renderRow={({ id, name, icon, room, slotMinutes, horizonDays, isBookable }) => (
           <ListRow
             to={id}
-            icon={IoIdCard}
+            icon={COUNTER_ICONS[icon]}
             title={name}
             subtitle={joinDetails(
               room && t('counters.room', { room }),

@@ -12,8 +12,9 @@ import { ListRow } from '../../components/ListRow';
 import { NotFoundState, QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { DetailSkeleton } from '../../components/Skeleton';
+import { addAppointmentToCalendar } from './addAppointmentToCalendar';
 import { isActive } from './appointmentRules';
-import { AddToCalendarButton, AppointmentTicket, BringCard } from './AppointmentTicket';
+import { AppointmentTicket, BringCard } from './AppointmentTicket';
 import { useAppointmentChanges } from './useAppointmentChanges';
 
 type AppointmentProps = { appointment: AppointmentRead };
@@ -71,6 +72,15 @@ function AppointmentDetails({
     <>
       <OutcomeBanner appointment={appointment} />
       <AppointmentTicket appointment={appointment} />
+      {isBooked && (
+        <ListGroup>
+          <ListRow
+            icon="add-circle"
+            title={t('common.addToCalendar')}
+            onPress={() => addAppointmentToCalendar(appointment)}
+          />
+        </ListGroup>
+      )}
       {isBooked && <BringCard text={counter.bringText} />}
       <ListGroup>
         <ListRow icon="person" tone="neutral" title={name} subtitle={contact} />
@@ -83,7 +93,6 @@ function AppointmentDetails({
           />
         ) : null}
       </ListGroup>
-      {isBooked && <AddToCalendarButton appointment={appointment} />}
     </>
   );
 }

@@ -5,9 +5,7 @@ import Svg, { Line } from 'react-native-svg';
 
 import type { AppointmentRead } from '../../api/generated';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { Card, ListGroup } from '../../components/Card';
-import { addCalendarEvent } from '../../components/deviceActions';
 import { useNow } from '../../components/hooks/useNow';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
@@ -95,29 +93,6 @@ export function BringCard({ text }: { text: string }): ReactElement | null {
         {text}
       </AppText>
     </Card>
-  );
-}
-
-export function AddToCalendarButton({ appointment }: AppointmentProps): ReactElement {
-  const { t } = useTranslation();
-  const { code, counter, start, end } = appointment;
-
-  const handlePress = (): void =>
-    addCalendarEvent({
-      title: t('appointments.calendarTitle', { counter: counter.name }),
-      startDate: new Date(start),
-      endDate: new Date(end),
-      location: formatRoom(counter),
-      notes: `${t('appointments.code')}: ${formatBookingCode(code)}\n${counter.bringText}`.trim(),
-    });
-
-  return (
-    <Button
-      variant="secondary"
-      icon="calendar-outline"
-      title={t('common.addToCalendar')}
-      onPress={handlePress}
-    />
   );
 }
 

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import type { AppointmentRead, CounterRead } from '../../api/generated';
 import { useCounters } from '../../api/officeQueries';
 import { useDiscardConfirmation } from '../../components/hooks/useDiscardConfirmation';
-import { ListRow } from '../../components/ListRow';
-import { formatCounterDetails } from './appointmentText';
 import { ConfirmationStep } from './ConfirmationStep';
 import { CounterStep } from './CounterStep';
+import { CounterRow } from './CounterRow';
 import { DetailsStep } from './DetailsStep';
 import { SlotStep } from './SlotStep';
 import { useDetailsForm } from './useDetailsForm';
@@ -41,9 +40,10 @@ export function BookingScreen({ route }: StaticScreenProps<BookingParams>): Reac
   const form = useDetailsForm();
   const firstStep = getFirstStep(useCounters().data ?? [], route.params);
   const [step = firstStep, setStep] = useState<Step>();
+  const hasTypedText = Object.keys(form.formState.dirtyFields).length > 0;
   const previousStep = getPreviousStep(step, firstStep);
 
-  useDiscardConfirmation(form.formState.isDirty && !previousStep && step.name !== 'confirmation');
+  useDiscardConfirmation(hasTypedText && !previousStep && step.name !== 'confirmation');
   usePreventRemove(previousStep !== undefined, ({ data: { action } }) => {
     if (['GO_BACK', 'POP'].includes(action.type)) setStep(previousStep);
     else navigation.dispatch(action);
@@ -63,11 +63,8 @@ export function BookingScreen({ route }: StaticScreenProps<BookingParams>): Reac
           title={t('appointments.book')}
           counter={step.counter}
           summaryRow={
-            <ListRow
-              icon="card"
-              tone="info"
-              title={step.counter.name}
-              subtitle={formatCounterDetails(step.counter)}
+            <CounterRow
+              counter={step.counter}
               actionTitle={t('common.change')}
               onPress={() => setStep({ name: 'counter' })}
             />

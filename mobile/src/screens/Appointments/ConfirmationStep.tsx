@@ -13,7 +13,8 @@ import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { requestReminderPermission } from '../../sync/reminders';
 import { createStyles, RADIUS, SPACING } from '../../theme';
-import { AddToCalendarButton, AppointmentTicket, BringCard } from './AppointmentTicket';
+import { addAppointmentToCalendar } from './addAppointmentToCalendar';
+import { AppointmentTicket, BringCard } from './AppointmentTicket';
 
 export function ConfirmationStep({ appointment }: { appointment: AppointmentRead }): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +32,12 @@ export function ConfirmationStep({ appointment }: { appointment: AppointmentRead
     <Screen
       footer={
         <>
-          <AddToCalendarButton appointment={appointment} />
+          <Button
+            variant="secondary"
+            icon="calendar-outline"
+            title={t('common.addToCalendar')}
+            onPress={() => addAppointmentToCalendar(appointment)}
+          />
           <Button
             title={t('common.done')}
             onPress={() => navigation.dispatch(StackActions.popTo('Appointments'))}

@@ -5,10 +5,9 @@ import type { CounterRead } from '../../api/generated';
 import { useCounters, useDepartments } from '../../api/officeQueries';
 import { EmptyState } from '../../components/EmptyState';
 import { GroupedList } from '../../components/GroupedList';
-import { ListRow } from '../../components/ListRow';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
-import { formatCounterDetails } from './appointmentText';
+import { CounterRow } from './CounterRow';
 
 type CounterStepProps = {
   /** This department's counters are listed first. */
@@ -40,13 +39,7 @@ export function CounterStep({ departmentId, onSelect }: CounterStepProps): React
             ]}
             getKey={(counter) => counter.id}
             renderRow={(counter) => (
-              <ListRow
-                icon="card"
-                tone="info"
-                title={counter.name}
-                subtitle={formatCounterDetails(counter)}
-                onPress={() => onSelect(counter)}
-              />
+              <CounterRow counter={counter} onPress={() => onSelect(counter)} />
             )}
             emptyState={
               <EmptyState

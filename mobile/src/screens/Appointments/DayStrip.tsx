@@ -12,7 +12,7 @@ import { formatDay } from '../../utils/dateFormat';
 import { type Day, parseDay } from '../../utils/districtTime';
 import { joinSpokenParts } from '../../utils/text';
 
-const TILE_WIDTH = 68;
+const TILE_WIDTH = 64;
 
 type DayTileProps = { bookingDay: BookingDayRead; selectedDay: Day; onSelect: (day: Day) => void };
 
@@ -31,7 +31,7 @@ function DayTile({
   const color = isSelected ? 'onPrimary' : unselectedColor;
   const availability = isUnavailable
     ? t(isClosed ? 'appointments.slots.closed' : 'appointments.slots.full')
-    : t('appointments.slots.freeCount', { count: freeCount });
+    : t('appointments.slots.freeCount', { freeCount });
 
   return (
     <Touchable

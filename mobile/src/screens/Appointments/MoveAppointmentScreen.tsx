@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../api/errors';
 import { moveAppointmentMutation } from '../../api/generated/@tanstack/react-query.gen';
 import { cacheAppointment, reloadAppointments, useAppointments } from '../../api/officeQueries';
-import { ListRow } from '../../components/ListRow';
 import { NotFoundState, QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { showSuccessToast } from '../../components/Toast';
 import { formatSlot } from './appointmentText';
+import { CounterRow } from './CounterRow';
 import { type SlotRefusal, SlotStep } from './SlotStep';
 
 export function MoveAppointmentScreen({ route }: StaticScreenProps<{ id: string }>): ReactElement {
@@ -50,10 +50,8 @@ export function MoveAppointmentScreen({ route }: StaticScreenProps<{ id: string 
       title={t('appointments.move.title')}
       counter={counter}
       summaryRow={
-        <ListRow
-          icon="card"
-          tone="info"
-          title={counter.name}
+        <CounterRow
+          counter={counter}
           subtitle={t('appointments.move.current', { time: formatSlot(currentStart, 'short') })}
         />
       }

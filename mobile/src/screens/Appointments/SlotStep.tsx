@@ -71,7 +71,7 @@ function SlotPicker({
 type SlotStepProps = {
   title: string;
   counter: CounterSummary;
-  /** The `ListRow` above the days. */
+  /** The `CounterRow` above the days. */
   summaryRow: ReactElement;
   /** Opens on this start's day, and selects the start if it is free. */
   initialStart?: string;

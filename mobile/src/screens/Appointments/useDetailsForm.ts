@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
 
@@ -20,10 +19,14 @@ export type DetailsForm = UseFormReturn<
 /** Starts with the name and contact of this device's latest appointment. */
 export function useDetailsForm(): DetailsForm {
   const latestAppointment = useAppointments().data?.[0];
-  const [defaultValues] = useState({
-    name: latestAppointment?.name ?? '',
-    contact: latestAppointment?.contact ?? '',
-    matter: '',
+  return useForm({
+    resolver: zodResolver(detailsSchema),
+    values: {
+      name: latestAppointment?.name ?? '',
+      contact: latestAppointment?.contact ?? '',
+      matter: '',
+    },
+    // The appointments can load after the user has started typing.
+    resetOptions: { keepDirtyValues: true, keepDirty: true, keepErrors: true },
   });
-  return useForm({ resolver: zodResolver(detailsSchema), defaultValues });
 }
