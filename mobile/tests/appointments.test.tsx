@@ -255,7 +255,7 @@ describe('departments', () => {
     await openApp('departments');
     await screen.findByRole('button', { name: /^Transport/ });
 
-    await typeText('Search by name or matter', 'PSU');
+    await typeText('Name or topic', 'PSU');
 
     expect(screen.getByRole('button', { name: /^Finance/ })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Transport/ })).toBeNull();

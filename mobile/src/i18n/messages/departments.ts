@@ -3,7 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const departments = defineMessages({
   en: {
     title: 'Departments',
-    search: 'Search by name or matter',
+    search: 'Name or topic',
     emptyTitle: 'No departments yet',
     emptyMessage: 'The office has not published its contacts yet.',
     call: 'Call',
@@ -14,7 +14,7 @@ export const departments = defineMessages({
   },
   cs: {
     title: 'Odbory',
-    search: 'Hledat podle názvu nebo agendy',
+    search: 'Název či agenda',
     emptyTitle: 'Zatím žádné odbory',
     emptyMessage: 'Úřad své kontakty zatím nezveřejnil.',
     call: 'Zavolat',

@@ -11,13 +11,14 @@ import { playSuccessHaptic } from '../../components/haptics';
 import { Icon } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
-import { requestReminderPermission } from '../../sync/reminders';
-import { createStyles, RADIUS, SPACING } from '../../theme';
+import { requestNotificationPermission } from '../../sync/notificationPermission';
+import { createStyles, RADIUS, SPACING, useTheme } from '../../theme';
 import { addAppointmentToCalendar } from './addAppointmentToCalendar';
 import { AppointmentTicket, BringCard } from './AppointmentTicket';
 
 export function ConfirmationStep({ appointment }: { appointment: AppointmentRead }): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
   const hasEmail = appointment.contact.includes('@');
@@ -25,19 +26,24 @@ export function ConfirmationStep({ appointment }: { appointment: AppointmentRead
   useEffect(() => {
     playSuccessHaptic();
     // With the permission, the reminder reconciler schedules the evening before by itself.
-    void requestReminderPermission();
+    void requestNotificationPermission();
   }, []);
+
+  // In large text, a footer with two buttons would cover the booking code.
+  const calendarButton = (
+    <Button
+      variant="secondary"
+      icon="calendar-outline"
+      title={t('common.addToCalendar')}
+      onPress={() => addAppointmentToCalendar(appointment)}
+    />
+  );
 
   return (
     <Screen
       footer={
         <>
-          <Button
-            variant="secondary"
-            icon="calendar-outline"
-            title={t('common.addToCalendar')}
-            onPress={() => addAppointmentToCalendar(appointment)}
-          />
+          {!isLargeText && calendarButton}
           <Button
             title={t('common.done')}
             onPress={() => navigation.dispatch(StackActions.popTo('Appointments'))}
@@ -46,15 +52,18 @@ export function ConfirmationStep({ appointment }: { appointment: AppointmentRead
       }
     >
       <View style={styles.header}>
-        <Animated.View entering={ZoomIn} style={styles.tick}>
-          <Icon name="checkmark" size={44} color="primary" />
-        </Animated.View>
+        {!isLargeText && (
+          <Animated.View entering={ZoomIn} style={styles.tick}>
+            <Icon name="checkmark" size={44} color="primary" />
+          </Animated.View>
+        )}
         <ScreenTitle title={t('appointments.confirmation.title')} isCentered />
         <AppText variant="secondary" color="foregroundMuted" isCentered>
           {t(hasEmail ? 'appointments.confirmation.mailed' : 'appointments.confirmation.saved')}
         </AppText>
       </View>
       <AppointmentTicket appointment={appointment} />
+      {isLargeText && calendarButton}
       <BringCard text={appointment.counter.bringText} />
     </Screen>
   );

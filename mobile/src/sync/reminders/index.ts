@@ -1,3 +1,2 @@
-export { requestNotificationPermission as requestReminderPermission } from '../notificationPermission';
 export type { ReminderTarget } from './reminderPlan';
 export { createCleaningTarget, createContainerTarget } from './reminderTargets';
