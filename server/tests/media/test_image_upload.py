@@ -22,3 +22,19 @@ async def test_upload_refuses_a_file_that_is_not_an_image(create_staff_client):
     response = await editor.post("/api/v1/admin/images", files={"file": b"<svg/>"})
 
     assert get_problem(response) == (422, "image_format_unsupported")
+
+
+async def test_upload_without_a_session_is_refused_before_its_body_is_read(client):
+    sent_chunks = []
+
+    async def stream_body():
+        sent_chunks.append(b"--boundary\r\n")
+        yield sent_chunks[-1]
+
+    response = await client.post(
+        "/api/v1/admin/images",
+        content=stream_body(),
+        headers={"Content-Type": "multipart/form-data; boundary=boundary"},
+    )
+
+    assert (get_problem(response), sent_chunks) == ((401, "session_required"), [])
