@@ -12,6 +12,11 @@ export function getChannel({ topic }: PushMessage): Exclude<NotificationChannel,
   return topic ?? 'personal';
 }
 
+/** Returns the first segment of the message's path, such as `reports`. */
+export function getPathArea({ path }: PushMessage): string {
+  return path.split('/')[0] ?? '';
+}
+
 export function isExpired({ expiresAt }: PushMessage, now: Date): boolean {
   return expiresAt !== null && new Date(expiresAt) <= now;
 }

@@ -173,3 +173,13 @@ def test_extract_plain_text_separates_blocks_and_decodes_entities():
     html = "<h2>Fees</h2><p>Dogs &amp; cats: <b>fr</b>ee<br>1 &lt; 2</p>"
 
     assert extract_plain_text(html) == "Fees Dogs & cats: free 1 < 2"
+
+
+async def test_notice_notifies_on_its_posting_day(fetch_messages, create_notice):
+    await create_notice(posted_at=shift_now(72).date(), remove_at=None, notify_residents=True)
+    early_messages = await fetch_messages()
+
+    with time_machine.travel(shift_now(96)):
+        await run_jobs()
+
+    assert (len(early_messages), len(await fetch_messages())) == (0, 1)

@@ -115,3 +115,13 @@ async def test_faulty_client_does_not_stop_signals_to_others(anyio_backend, hand
             fake_socket.events.put_nowait({"type": "websocket.disconnect"})
 
     assert received_types == ["websocket.send"] * 3
+
+
+async def test_socket_beyond_limit_is_refused(anyio_backend, monkeypatch):
+    monkeypatch.setattr("tilia.notifications.signals.MAX_SOCKET_COUNT", 0)
+    messages = asyncio.Queue()
+    fake_socket = FakeSocket(messages.put)
+
+    await SignalBroadcaster().serve_socket(fake_socket.events.get, fake_socket.send)
+
+    assert messages.get_nowait() == {"type": "websocket.close"}

@@ -12,6 +12,8 @@ from tilia.notifications.log import NOTIFICATION_CHANNEL
 SOCKET_PATH = "/api/v1/notifications/socket"
 # Devices fetch after a random delay of up to this much per open socket: 200 requests a second.
 FETCH_INTERVAL_MS = 5
+# Bounds a process's memory. A refused device retries with backoff, and still fetches on launch.
+MAX_SOCKET_COUNT = 20_000
 
 
 class SignalBroadcaster:
@@ -22,6 +24,9 @@ class SignalBroadcaster:
 
     async def serve_socket(self, receive: Receive, send: Send) -> None:
         await receive()  # websocket.connect
+        if len(self._send_functions) >= MAX_SOCKET_COUNT:
+            await send({"type": "websocket.close"})
+            return
         await send({"type": "websocket.accept"})
         self._send_functions.add(send)
         try:

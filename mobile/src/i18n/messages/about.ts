@@ -40,7 +40,7 @@ export const about = defineMessages({
     },
     accessibility: {
       title: 'Accessibility',
-      subtitle: 'Screen readers, large text and contrast',
+      subtitle: 'Screen readers and large text',
       reportBarrier: 'Report a barrier',
       reportBarrierHint: 'Tell us what you could not use',
       sections: {
@@ -102,7 +102,7 @@ export const about = defineMessages({
     },
     accessibility: {
       title: 'Přístupnost',
-      subtitle: 'Čtečky obrazovky, velké písmo a kontrast',
+      subtitle: 'Čtečky a velké písmo',
       reportBarrier: 'Nahlásit překážku',
       reportBarrierHint: 'Napište nám, co nešlo použít',
       sections: {

@@ -13,7 +13,7 @@ export const alerts = defineMessages({
     affectedArea: 'Affected area',
     affectsMyStreet: 'Your street is affected',
     sosTitle: 'Emergency numbers',
-    sosSubtitle: 'Rescue services, water, gas and power',
+    sosSubtitle: 'Rescue, water, gas and power',
   },
   cs: {
     title: 'Výstraha',
@@ -27,6 +27,6 @@ export const alerts = defineMessages({
     affectedArea: 'Dotčená oblast',
     affectsMyStreet: 'Týká se i vaší ulice',
     sosTitle: 'Tísňová čísla',
-    sosSubtitle: 'Záchranné složky, voda, plyn a elektřina',
+    sosSubtitle: 'Záchranáři, voda, plyn, elektřina',
   },
 });

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { version } from '../../../package.json';
+import { AppIcon } from '../../components/AppIcon';
 import { AppText } from '../../components/AppText';
 import { Card, ListGroup } from '../../components/Card';
-import { CoverImage } from '../../components/CoverImage';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { useDistrictStore } from '../../storage/districtStore';
-import { RADIUS, SPACING } from '../../theme';
+import { SPACING } from '../../theme';
 import { OfficeEmailRow } from './OfficeEmailRow';
 
 export function AboutScreen(): ReactElement {
@@ -21,7 +21,7 @@ export function AboutScreen(): ReactElement {
   return (
     <Screen title={t('about.title')}>
       <Card style={styles.identity}>
-        <CoverImage artwork={{ icon: 'leaf', palette: 'green' }} style={styles.artwork} />
+        <AppIcon size={88} />
         <AppText role="heading" variant="screenTitle">
           Tilia
         </AppText>
@@ -54,5 +54,4 @@ export function AboutScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', paddingVertical: SPACING.xl },
-  artwork: { width: 96, height: 96, marginBottom: SPACING.xs, borderRadius: RADIUS.sheet },
 });

@@ -3,14 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import type { IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { CHANNEL_APPEARANCE } from '../../components/notifications/channelAppearance';
 import { openDeepLink } from '../../navigation/deepLinks';
 import { type InboxEntry, markEntryRead } from '../../storage/inboxStore';
 import { createStyles, RADIUS, SPACING, useTheme } from '../../theme';
 import { formatTime } from '../../utils/dateFormat';
-import { getChannel } from '../../utils/pushMessages';
+import { getChannel, getPathArea } from '../../utils/pushMessages';
 import { joinSpokenParts } from '../../utils/text';
+
+const PERSONAL_ICONS_BY_AREA: Partial<Record<string, IconName>> = {
+  reports: 'construct',
+  appointments: 'time',
+  'my-places': 'star',
+};
 
 export function InboxRow({ entry }: { entry: InboxEntry }): ReactElement {
   const { t } = useTranslation();
@@ -26,7 +33,7 @@ export function InboxRow({ entry }: { entry: InboxEntry }): ReactElement {
 
   return (
     <ListRow
-      icon={icon}
+      icon={PERSONAL_ICONS_BY_AREA[getPathArea(entry)] ?? icon}
       tone={entry.isRead ? 'neutral' : tone}
       title={entry.title}
       label={joinSpokenParts(unreadText, entry.title, channelName, time, entry.body)}

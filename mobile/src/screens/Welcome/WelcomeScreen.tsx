@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppIcon } from '../../components/AppIcon';
 import { AppText } from '../../components/AppText';
 import { Button, TextButton } from '../../components/Button';
 import { ListGroup } from '../../components/Card';
-import { CoverImage } from '../../components/CoverImage';
 import { TopicSwitches } from '../../components/notifications/TopicSwitches';
 import { SavedStreetRow } from '../../components/SavedStreetRow';
 import { Screen } from '../../components/Screen';
@@ -14,7 +14,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useDistrictStore } from '../../storage/districtStore';
 import { useSettingsStore } from '../../storage/settingsStore';
 import { requestNotificationPermission } from '../../sync/notificationPermission';
-import { RADIUS, SPACING } from '../../theme';
+import { SPACING } from '../../theme';
 
 function leaveWelcome(): void {
   useSettingsStore.setState({ hasCompletedWelcome: true });
@@ -34,11 +34,7 @@ export function WelcomeScreen(): ReactElement {
   return (
     <Screen footer={<Button title={t('welcome.continue')} onPress={confirmChoices} />}>
       <View style={styles.topRow}>
-        <CoverImage
-          artwork={{ icon: 'leaf', palette: 'green' }}
-          iconSize={26}
-          style={styles.artwork}
-        />
+        <AppIcon size={56} />
         <TextButton title={t('welcome.skip')} onPress={leaveWelcome} />
       </View>
       <View style={styles.introduction}>
@@ -55,7 +51,11 @@ export function WelcomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  topRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  artwork: { width: 56, height: 56, borderRadius: RADIUS.button },
-  introduction: { gap: SPACING.xs },
+  topRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: SPACING.sm,
+  },
+  introduction: { gap: SPACING.xs, marginVertical: SPACING.xs },
 });

@@ -2,9 +2,8 @@ import type * as sdk from '../../api/generated/sdk.gen';
 import { getHomeOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { queryClient, refreshQuery } from '../../api/queryClient';
 import type { PushMessage } from '../../platform/push';
-import { isEmergency } from '../../utils/pushMessages';
+import { getPathArea, isEmergency } from '../../utils/pushMessages';
 
-/** By the first segment of a message's path. */
 const OPERATIONS_BY_AREA: Partial<Record<string, (keyof typeof sdk)[]>> = {
   news: ['getHome', 'listNews'],
   events: ['getHome', 'listEvents'],
@@ -17,7 +16,7 @@ const OPERATIONS_BY_AREA: Partial<Record<string, (keyof typeof sdk)[]>> = {
 
 /** Never rejects: a screen whose query could not be refreshed says so itself. */
 export async function refreshAffectedQueries(messages: PushMessage[]): Promise<void> {
-  const areas = messages.map((message) => message.path.split('/')[0] ?? '');
+  const areas = messages.map(getPathArea);
   const operations = new Set(areas.flatMap((area) => OPERATIONS_BY_AREA[area] ?? []));
   await Promise.allSettled([
     // Unmounted queries too: reminders and the offline cache are built from them.
