@@ -1,7 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactElement, type ReactNode, use, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, use, useState } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, SPACING, useTheme } from '../theme';
@@ -22,6 +25,7 @@ type ScreenProps = {
   /** False when the content scrolls itself, as a `GroupedList` does. */
   isScrollable?: boolean;
   onRefresh?: () => Promise<unknown>;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 };
 
@@ -43,6 +47,7 @@ export function Screen({
   footer,
   isScrollable = true,
   onRefresh,
+  scrollRef,
   children,
 }: ScreenProps): ReactElement {
   const { isLargeText } = useTheme();
@@ -75,6 +80,7 @@ export function Screen({
       {isHeaderFixed && header && <View style={styles.fixedHeader}>{header}</View>}
       {isScrollable ? (
         <KeyboardAwareScrollView
+          ref={scrollRef}
           bottomOffset={footerHeight + SPACING.xxl}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
