@@ -174,7 +174,7 @@ describe('life situations', () => {
     setOnline(false);
     await restartApp();
     openPath('situations');
-    await typeText('What do you need to arrange?', 'dog');
+    await typeText('Search guides', 'dog');
     await pressControl('Register a dog');
 
     expect(await screen.findByRole('checkbox', { name: 'ID card' })).toBeChecked();

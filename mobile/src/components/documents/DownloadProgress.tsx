@@ -25,12 +25,12 @@ export function DownloadProgress({ progress }: { progress: number }): ReactEleme
   );
 }
 
-const useStyles = createStyles(({ colors, outline }) => ({
+const useStyles = createStyles(({ colors, outline, isHighContrast }) => ({
   track: {
     alignSelf: 'stretch',
     overflow: 'hidden',
     borderRadius: RADIUS.full,
-    backgroundColor: colors.cardInset,
+    backgroundColor: isHighContrast ? colors.card : colors.divider,
     ...outline,
   },
   bar: { height: 8, borderRadius: RADIUS.full, backgroundColor: colors.primary },

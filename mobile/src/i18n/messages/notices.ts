@@ -26,7 +26,7 @@ export const notices = defineMessages({
   cs: {
     title: 'Úřední deska',
     detailTitle: 'Dokument',
-    search: 'Hledat na úřední desce',
+    search: 'Hledat',
     department: 'Odbor',
     departmentContacts: 'Kontakty a úřední hodiny',
     recent: 'Posledních 7 dní',

@@ -3,7 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const situations = defineMessages({
   en: {
     title: 'Life situations',
-    search: 'What do you need to arrange?',
+    search: 'Search guides',
     guideCount_one: '{{count}} guide',
     guideCount_other: '{{count}} guides',
     steps: 'Step by step',
@@ -20,7 +20,7 @@ export const situations = defineMessages({
   },
   cs: {
     title: 'Životní situace',
-    search: 'Co potřebujete vyřídit?',
+    search: 'Hledat návod',
     guideCount_one: '{{count}} návod',
     guideCount_few: '{{count}} návody',
     guideCount_other: '{{count}} návodů',
