@@ -66,7 +66,9 @@ class DemoReport:
     address: str
     description: str
     note: str | None = None
+    # Whether the preview's device sent it, or follows it.
     is_own: bool = False
+    is_followed: bool = False
     follower_count: int = 0
 
 
@@ -96,7 +98,7 @@ DEMO_REPORTS = (
     DemoReport(170, "in_progress", "greenery", "Pod Hájem 40", "A young linden has dried out."),
     DemoReport(150, "resolved", "road", "Poštovní 21", "Loose paving by the post office door."),
     DemoReport(125, "accepted", "bench", "Na Vyhlídce 66", "The viewpoint bench is rotten."),
-    DemoReport(100, "sent", "other", "Pivovarská 33", "The street name sign has fallen off."),
+    DemoReport(100, "sent", "other", "Poštovní 63", "The street name sign has fallen off."),
     DemoReport(96, "resolved", "waste", "Smetanova 15", "Broken glass around the bottle bank."),
     DemoReport(80, "accepted", "greenery", "Komenského 54", "Branches hide the give-way sign."),
     DemoReport(
@@ -110,15 +112,15 @@ DEMO_REPORTS = (
         follower_count=3,
     ),
     DemoReport(66, "in_progress", "lighting", "náměstí Míru 37", "The corner lamp is out."),
-    DemoReport(58, "sent", "lighting", "Nádražní 8", "Three lamps flicker all night."),
+    DemoReport(58, "sent", "lighting", "Nádražní 47", "Three lamps flicker all night."),
     DemoReport(52, "sent", "bench", "náměstí Míru 2", "Two slats are missing."),
     DemoReport(45, "accepted", "waste", "Havlíčkova 37", "Builders' rubble on the grass verge."),
-    DemoReport(27, "sent", "greenery", "Rybářská 19", "A broken branch hangs over the path."),
+    DemoReport(27, "sent", "greenery", "Radniční 9", "A broken branch hangs over the path."),
     DemoReport(
-        5, "sent", "road", "Mlýnská 41", "Deep pothole in the cycle lane.", follower_count=5
+        5, "sent", "road", "Bělohorská 52", "Deep pothole in the cycle lane.", is_followed=True
     ),
     DemoReport(3, "sent", "lighting", "Lipová 16", "No light at the pedestrian crossing."),
-    DemoReport(2, "sent", "waste", "Školní 3", "Bags piled beside the paper container."),
+    DemoReport(2, "sent", "waste", "Školní 43", "Bags piled beside the paper container."),
     DemoReport(
         0.4,
         "sent",
@@ -178,5 +180,5 @@ async def seed_reports(session: AsyncSession) -> None:
         with time_machine.travel(now - timedelta(hours=demo.age_hours)):
             report = await submit_report(session, demo, index)
         await advance_report(session, report, demo, now)
-        if demo.address == "Mlýnská 41":
+        if demo.is_followed:
             await duplicates.follow_report(session, report.number, hash_install_id(DEMO_INSTALL_ID))

@@ -34,7 +34,7 @@ function FilterPopover({ filter, onChange }: FilterProps): ReactElement {
           {activeCount ? `${t('filters')} ${activeCount}` : t('filters')}
         </Button>
       </Popover.Target>
-      <Popover.Dropdown p="sm">
+      <Popover.Dropdown p="sm" bg="var(--card)">
         <Stack gap="xs">
           <NativeSelect
             label={t('category')}
