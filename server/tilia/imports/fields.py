@@ -6,7 +6,7 @@ Czech ones come first: bilingual exports hold the original in the Czech column.
 
 import re
 from dataclasses import dataclass
-from functools import cached_property
+from functools import cached_property, lru_cache
 
 from tilia.core.language import LocalizedText
 from tilia.core.search import normalize_search_text
@@ -16,6 +16,7 @@ IGNORED_HEADER_PARTS = re.compile(r"\(.*?\)|\[.*?\]|[\W_]")
 MAX_HEADER_LENGTH = 200
 
 
+@lru_cache(maxsize=1024)
 def normalize_header(header: str) -> str:
     return IGNORED_HEADER_PARTS.sub("", normalize_search_text(header[:MAX_HEADER_LENGTH]))
 

@@ -48,7 +48,8 @@ class Change:
     changed_fields: Sequence[str] = ()
 
 
-@dataclass(frozen=True)
+# asyncio formats the result of its main task on exit, which for a large plan takes seconds.
+@dataclass(frozen=True, repr=False)
 class ImportPlan:
     kind: AnyImportKind
     options: ImportOptions

@@ -29,7 +29,7 @@ from tilia.imports.readers.table import EMPTY_FILE, Table, check_file_size
 from tilia.imports.records import ProgressReporter, RecordSet, hash_key
 from tilia.imports.schemas import ImportOptions
 from tilia.imports.street_index import StreetIndex
-from tilia.imports.writing import write_plan
+from tilia.imports.writing import BATCH_SIZE, write_plan
 from tilia.streets.service import list_streets
 
 MAX_STORED_REJECTED_ROW_COUNT = 200
@@ -89,7 +89,10 @@ async def load_context(session: AsyncSession, table: Table, language: Language) 
 async def load_stored_records(
     session: AsyncSession, kind: AnyImportKind, source: str
 ) -> Sequence[StoredRecord]:
-    entities = await session.scalars(kind.select_entities().order_by(kind.model.id))
+    # Loading in batches frees the raw rows as it goes, and lets other requests run in between.
+    statement = kind.select_entities().order_by(kind.model.id)
+    result = await session.stream_scalars(statement.execution_options(yield_per=BATCH_SIZE))
+    entities = [entity async for batch in result.partitions() for entity in batch]
     origin_columns = [getattr(RecordOrigin, name) for name in Origin._fields]
     origin_rows = await session.execute(
         select(*origin_columns).where(RecordOrigin.kind == kind.name)

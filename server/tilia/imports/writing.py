@@ -5,11 +5,12 @@ from typing import TypeVar
 from uuid import UUID
 
 from psycopg.errors import ForeignKeyViolation
-from sqlalchemy import delete, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tilia.core.bulk import build_row_source
 from tilia.core.language import LocalizedText
 from tilia.imports.errors import RejectedRowsError, UnusableFileError
 from tilia.imports.matching import Origin
@@ -50,15 +51,18 @@ class PlanWriter:
         return Origin(entity_id, source, record.source_key, record.natural_key, version)
 
     async def save_origins(self, origins: Sequence[Origin]) -> None:
-        statement = insert(RecordOrigin)
+        if not origins:
+            return
+        rows = [{"kind": self.kind.name, **origin._asdict()} for origin in origins]
+        source = build_row_source(RecordOrigin, rows)
+        statement = insert(RecordOrigin).from_select(source.c.keys(), select(source))
         changing_columns = ("source_key", "natural_key", "imported_version")
-        upsert = statement.on_conflict_do_update(
-            index_elements=["kind", "source", "entity_id"],
-            set_={name: statement.excluded[name] for name in changing_columns},
+        await self.session.execute(
+            statement.on_conflict_do_update(
+                index_elements=["kind", "source", "entity_id"],
+                set_={name: statement.excluded[name] for name in changing_columns},
+            )
         )
-        if origins:
-            rows = [{"kind": self.kind.name, **origin._asdict()} for origin in origins]
-            await self.session.execute(upsert, rows, execution_options={"render_nulls": True})
 
     async def delete_origins(self, changes: Sequence[Change]) -> None:
         if entity_ids := [change.stored.id for change in changes if change.stored]:
@@ -90,12 +94,12 @@ class PlanWriter:
             for change in changes
             if change.stored
         ]
-        await self.kind.update_entities(self.session, updates)
+        entities = await self.kind.update_entities(self.session, updates)
         await self.save_origins(
             [
                 self.build_origin(change.record, entity.id, entity.version)
-                for change, (entity, _values) in zip(changes, updates, strict=True)
-                if change.record and entity
+                for change, entity in zip(changes, entities, strict=True)
+                if change.record
             ]
         )
 

@@ -11,6 +11,7 @@ from pydantic import BaseModel
 from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tilia.core.bulk import RowVersion
 from tilia.core.language import Language
 from tilia.core.models import VersionedEntity
 from tilia.imports.fields import ImportField
@@ -91,12 +92,12 @@ class ImportKind(ABC, Generic[EntityT, WriteT]):
     @abstractmethod
     async def create_entities(
         self, session: AsyncSession, values_list: Sequence[WriteT]
-    ) -> Sequence[EntityT]: ...
+    ) -> Sequence[EntityT | RowVersion]: ...
 
     @abstractmethod
     async def update_entities(
         self, session: AsyncSession, updates: Sequence[tuple[EntityT, WriteT]]
-    ) -> None: ...
+    ) -> Sequence[EntityT | RowVersion]: ...
 
     async def remove_entity(self, session: AsyncSession, entity: EntityT) -> None:
         await session.delete(entity)

@@ -102,9 +102,10 @@ class CleaningKind(ImportKind[CleaningSlot, CleaningSlotWrite]):
 
     async def update_entities(
         self, session: AsyncSession, updates: Sequence[tuple[CleaningSlot, CleaningSlotWrite]]
-    ) -> None:
-        for slot, values in updates:
-            await service.update_cleaning_slot(session, slot, values)
+    ) -> Sequence[CleaningSlot]:
+        return [
+            await service.update_cleaning_slot(session, slot, values) for slot, values in updates
+        ]
 
     async def remove_entity(self, session: AsyncSession, entity: CleaningSlot) -> None:
         await service.delete_cleaning_slot(session, entity)

@@ -46,6 +46,8 @@ class DepartmentsKind(ImportKind[Department, DepartmentWrite]):
 
     async def update_entities(
         self, session: AsyncSession, updates: Sequence[tuple[Department, DepartmentWrite]]
-    ) -> None:
-        for department, values in updates:
+    ) -> Sequence[Department]:
+        return [
             await service.update_department(session, department, values)
+            for department, values in updates
+        ]

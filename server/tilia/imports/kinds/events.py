@@ -87,6 +87,5 @@ class EventsKind(ImportKind[Event, EventWrite]):
 
     async def update_entities(
         self, session: AsyncSession, updates: Sequence[tuple[Event, EventWrite]]
-    ) -> None:
-        for event, values in updates:
-            await service.update_event(session, event, values)
+    ) -> Sequence[Event]:
+        return [await service.update_event(session, event, values) for event, values in updates]

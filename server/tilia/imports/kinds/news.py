@@ -60,6 +60,8 @@ class NewsKind(ImportKind[NewsItem, NewsItemWrite]):
 
     async def update_entities(
         self, session: AsyncSession, updates: Sequence[tuple[NewsItem, NewsItemWrite]]
-    ) -> None:
-        for news_item, values in updates:
+    ) -> Sequence[NewsItem]:
+        return [
             await service.update_news_item(session, news_item, values)
+            for news_item, values in updates
+        ]

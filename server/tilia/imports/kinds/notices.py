@@ -85,9 +85,8 @@ class NoticesKind(ImportKind[Notice, NoticeWrite]):
 
     async def update_entities(
         self, session: AsyncSession, updates: Sequence[tuple[Notice, NoticeWrite]]
-    ) -> None:
-        for notice, values in updates:
-            await service.update_notice(session, notice, values)
+    ) -> Sequence[Notice]:
+        return [await service.update_notice(session, notice, values) for notice, values in updates]
 
     async def remove_entity(self, session: AsyncSession, entity: Notice) -> None:
         entity.is_draft = True

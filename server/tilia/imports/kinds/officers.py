@@ -68,6 +68,7 @@ class OfficersKind(ImportKind[OfficerArea, OfficerAreaWrite]):
 
     async def update_entities(
         self, session: AsyncSession, updates: Sequence[tuple[OfficerArea, OfficerAreaWrite]]
-    ) -> None:
-        for area, values in updates:
-            await service.update_officer_area(session, area, values)
+    ) -> Sequence[OfficerArea]:
+        return [
+            await service.update_officer_area(session, area, values) for area, values in updates
+        ]

@@ -4,6 +4,7 @@ from typing import ClassVar
 from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tilia.core.bulk import RowVersion
 from tilia.core.language import LocalizedText
 from tilia.imports import fields
 from tilia.imports.errors import CellError, UnusableFileError
@@ -16,7 +17,7 @@ from tilia.imports.readers.table import Table
 from tilia.imports.values.choices import PLACE_TYPES, parse_waste_list, split_list
 from tilia.imports.values.locations import read_position
 from tilia.imports.values.periods import read_period
-from tilia.places import service
+from tilia.places import bulk_service
 from tilia.places.models import Place, PlaceType
 from tilia.places.schemas import PlaceWrite
 
@@ -41,7 +42,7 @@ def read_waste(row: MappedRow) -> Values:
     if row.mapping.has_field("waste_types"):
         waste_types, other_items = parse_waste_list(row.get_text("waste_types") or "")
         description = join_distinct_items(row.get_text("waste_description"), *other_items)
-        values |= {"waste_types": waste_types, "waste_description": description}
+        values |= {"waste_types": list(waste_types), "waste_description": description}
     return values
 
 
@@ -51,13 +52,13 @@ class PlaceTableKind(ImportKind[Place, PlaceWrite]):
 
     async def create_entities(
         self, session: AsyncSession, values_list: Sequence[PlaceWrite]
-    ) -> Sequence[Place]:
-        return await service.create_places(session, values_list)
+    ) -> Sequence[RowVersion]:
+        return await bulk_service.create_places(session, values_list)
 
     async def update_entities(
         self, session: AsyncSession, updates: Sequence[tuple[Place, PlaceWrite]]
-    ) -> None:
-        await service.update_places(session, updates)
+    ) -> Sequence[RowVersion]:
+        return await bulk_service.update_places(session, updates)
 
 
 class PlacesKind(PlaceTableKind):

@@ -87,6 +87,5 @@ class StreetsKind(ImportKind[Street, StreetWrite]):
 
     async def update_entities(
         self, session: AsyncSession, updates: Sequence[tuple[Street, StreetWrite]]
-    ) -> None:
-        for street, values in updates:
-            await service.update_street(session, street, values)
+    ) -> Sequence[Street]:
+        return [await service.update_street(session, street, values) for street, values in updates]

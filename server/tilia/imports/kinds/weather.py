@@ -79,8 +79,8 @@ class WeatherKind(ImportKind[WeatherDay, WeatherDayWrite]):
 
     async def update_entities(
         self, session: AsyncSession, updates: Sequence[tuple[WeatherDay, WeatherDayWrite]]
-    ) -> None:
-        await self.create_entities(session, [values for _day, values in updates])
+    ) -> Sequence[WeatherDay]:
+        return await self.create_entities(session, [values for _day, values in updates])
 
     async def write_table_properties(
         self, session: AsyncSession, table: Table, context: ImportContext

@@ -1,7 +1,8 @@
 """Words that stand for a yes or no, or for a member of an enum."""
 
 import re
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
+from functools import lru_cache
 from typing import Generic, TypeVar
 
 from tilia.core.language import LocalizedText
@@ -93,7 +94,8 @@ def split_list(text: str) -> list[str]:
     return list(filter(None, map(str.strip, LIST_SEPARATOR.split(text))))
 
 
-def parse_waste_list(text: str) -> tuple[list[WasteType], list[str]]:
+@lru_cache(maxsize=256)
+def parse_waste_list(text: str) -> tuple[Sequence[WasteType], Sequence[str]]:
     """Return the sorted-waste types in `text`, and the items that are none of them."""
     waste_types = []
     other_items = []
