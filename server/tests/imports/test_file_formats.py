@@ -48,6 +48,15 @@ def build_zip_bomb():
     return output.getvalue()
 
 
+def build_xlsx_with_entities():
+    output = BytesIO()
+    with ZipFile(BytesIO(build_xlsx(GRID))) as workbook, ZipFile(output, "w") as archive:
+        for name in workbook.namelist():
+            doctype = b'<!DOCTYPE worksheet [<!ENTITY e "text">]>' if "sheet1" in name else b""
+            archive.writestr(name, doctype + workbook.read(name))
+    return output.getvalue()
+
+
 @pytest.mark.parametrize("format_name", SAME_TABLE_BY_FORMAT)
 async def test_every_format_of_one_table_gives_the_same_place(import_file, format_name):
     await import_file("places", SAME_TABLE_BY_FORMAT[format_name], **PLAYGROUND)
@@ -69,6 +78,7 @@ async def test_every_format_of_one_table_gives_the_same_place(import_file, forma
         (lambda: b"\x89PNG\r\n\x1a\n" + bytes(range(256)), "neither XLSX nor text"),
         (lambda: b"a" * (MAX_FILE_BYTES + 1), "limit of 50 MB"),
         (lambda: "name\n" + "a\n" * (MAX_ROW_COUNT + 1), "limit of 200,000"),
+        (build_xlsx_with_entities, "not a readable XLSX"),
         (build_zip_bomb, "unpacks to more than"),
         (lambda: "[" * 100_000, "not valid JSON"),
         (lambda: "<html><body>Sign in</body></html>", "web page"),

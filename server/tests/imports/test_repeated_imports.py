@@ -1,11 +1,16 @@
 import asyncio
 import json
+from datetime import date
 
 import pytest
+from sqlalchemy.orm.exc import StaleDataError
 
 from tests.imports.support import delete_row, edit_row, get_counts, list_rows
+from tests.support import call_service
 from tilia.imports.errors import UnusableFileError
+from tilia.places.bulk_service import update_places
 from tilia.places.models import Place
+from tilia.places.schemas import PlaceWrite
 from tilia.streets.models import Street
 
 LINDEN = "1;Linden playground;50.08;14.42;8-20"
@@ -153,7 +158,7 @@ async def test_a_partial_map_export_removes_nothing(import_file, import_places):
 
 async def test_removing_a_street_in_use_undoes_the_whole_import(import_file, create_cleaning_slot):
     await import_file("streets", "ulice\nLipová\n")
-    await create_cleaning_slot(street="Lipová")
+    await create_cleaning_slot(street="Lipová", date=date(2099, 4, 1))
 
     with pytest.raises(UnusableFileError, match="“Lipová” cannot be removed"):
         await import_file("streets", "ulice\nŠkolní\n", remove_missing=True)
@@ -211,3 +216,20 @@ async def test_a_record_that_staff_created_is_not_overwritten(import_file, creat
     summary = await import_file("departments", "Odbor;Kancelář\nMatrika;201\n")
 
     assert get_counts(summary) == {"kept": 1}
+
+
+async def test_an_edit_between_planning_and_writing_is_not_overwritten(import_places):
+    await import_places(LINDEN)
+    [stale_place] = await list_rows(Place)
+    await edit_row(stale_place, hours="closed")
+
+    with pytest.raises(StaleDataError):
+        await call_service(update_places, [(stale_place, PlaceWrite.model_validate(stale_place))])
+
+
+async def test_an_update_is_not_mistaken_for_a_staff_edit(import_places):
+    await import_places(LINDEN)
+    await import_places(LINDEN_LATE)
+
+    assert await import_places(LINDEN) == {"updated": 1}
+    assert [(item.hours, item.version) for item in await list_rows(Place)] == [("8-20", 3)]

@@ -4,13 +4,12 @@ from collections.abc import Iterator, Sequence
 from typing import TypeVar
 from uuid import UUID
 
-from psycopg.errors import ForeignKeyViolation
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.core.bulk import build_row_source
+from tilia.core.errors import ProblemError
 from tilia.core.language import LocalizedText
 from tilia.imports.errors import RejectedRowsError, UnusableFileError
 from tilia.imports.matching import Origin
@@ -26,8 +25,8 @@ BATCH_SIZE = 1000
 NEVER_IMPORTED_VERSION = 0
 
 RECORD_IN_USE = LocalizedText(
-    en="“{title}” cannot be removed, because other records use it. Nothing was imported.",
-    cs="„{title}“ nelze odstranit, protože to používají jiné záznamy. Nic se neimportovalo.",
+    en="“{title}” cannot be removed, so nothing was imported. {cause}",
+    cs="„{title}“ nelze odstranit, proto se nic neimportovalo. {cause}",
 )
 
 
@@ -116,26 +115,29 @@ class PlanWriter:
         await self.save_origins(origins)
 
     async def remove_records(self, changes: Sequence[Change]) -> None:
-        for change in changes:
-            if not (change.stored and (entity := change.stored.entity)):
-                continue
-            was_edited = change.stored.is_edited
+        stored_records = [change.stored for change in changes if change.stored]
+        unedited_records = [stored for stored in stored_records if not stored.is_edited]
+        for change, stored in zip(changes, stored_records, strict=True):
             try:
-                await self.kind.remove_entity(self.session, entity)
-                await self.session.flush()
-            except IntegrityError as error:
-                if not isinstance(error.orig, ForeignKeyViolation):
-                    raise
-                title = change.values[self.kind.title_field]
-                raise UnusableFileError(RECORD_IN_USE, title=title) from error
-            if self.kind.is_removal_reversible and not was_edited:
-                await self.session.execute(
-                    update(RecordOrigin)
-                    .where(*self.origin_filters, RecordOrigin.entity_id == entity.id)
-                    .values(imported_version=entity.version)
-                )
+                await self.kind.remove_entity(self.session, stored.entity)
+            except ProblemError as error:
+                raise UnusableFileError(
+                    RECORD_IN_USE,
+                    title=change.values[self.kind.title_field],
+                    cause=error.render_message(self.plan.context.language),
+                ) from error
+        await self.session.flush()
         if not self.kind.is_removal_reversible:
             await self.delete_origins(changes)
+            return
+        # Hiding increments the version, which must not look like a staff edit.
+        await self.save_origins(
+            [
+                stored.own_origin._replace(imported_version=stored.entity.version)
+                for stored in unedited_records
+                if stored.own_origin and stored.entity
+            ]
+        )
 
 
 async def write_plan(

@@ -12,7 +12,7 @@ from tilia.places.models import Place
 from tilia.places.schemas import PlaceWrite
 
 
-async def create_places(
+async def insert_places(
     session: AsyncSession, values_list: Sequence[PlaceWrite]
 ) -> list[RowVersion]:
     created_rows = [RowVersion(uuid4(), version=1) for _ in values_list]

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoWarning } from 'react-icons/io5';
 
-import type { ImportSummary } from '../../api/generated';
+import type { Action, ImportSummary } from '../../api/generated';
 import { StatusBadge } from '../StatusBadge';
 import { APPEARANCE_BY_ACTION } from './appearance';
 import { listActionCounts } from './summary';
@@ -12,13 +12,15 @@ type Props = { summary: ImportSummary };
 
 export function SummaryBadges({ summary }: Props): ReactElement {
   const { t, i18n } = useTranslation('importResults');
+  const getLabel = (action: Action): string =>
+    action === 'rejected' ? t('skipped') : t(`actions.${action}`);
 
   return (
     <Group gap={6}>
       {listActionCounts(summary).map(({ action, count }) => (
         <StatusBadge
           key={action}
-          label={`${t(`actions.${action}`)} ${count.toLocaleString(i18n.language)}`}
+          label={`${getLabel(action)} ${count.toLocaleString(i18n.language)}`}
           {...APPEARANCE_BY_ACTION[action]}
         />
       ))}

@@ -24,6 +24,7 @@ const en = {
     unchanged: 'Unchanged',
   },
   row: 'Row {{rowNumber}}',
+  skipped: 'Skipped',
   skippedRows: 'Skipped rows',
   unlistedRows: 'Further rows, not listed: {{rowCount}}',
 };
@@ -58,6 +59,7 @@ export default defineTranslations('importResults', en, {
     unchanged: 'Beze změny',
   },
   row: 'Řádek {{rowNumber}}',
+  skipped: 'Vynechané',
   skippedRows: 'Vynechané řádky',
   unlistedRows: 'Další, zde neuvedené řádky: {{rowCount}}',
 });

@@ -56,7 +56,7 @@ export function PreviewRecords({ preview }: { preview: ImportPreview }): ReactEl
           setPage(1);
         }}
       />
-      {pins.length > 0 && <DistrictMap label={t('preview.map')} pins={pins} />}
+      {pins.length > 0 && <DistrictMap label={t('preview.map')} pins={pins} height={320} />}
       {pins.length > 0 && preview.pins.some((pin) => pin.isApproximate) && (
         <Text size="sm" c="dimmed">
           {t('preview.approximateHint')}

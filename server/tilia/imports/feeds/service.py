@@ -58,6 +58,6 @@ async def update_feed(session: AsyncSession, feed: Feed, values: FeedWrite) -> F
 
 
 async def delete_feed(session: AsyncSession, feed: Feed) -> None:
-    """The feed's records stay, and keep their origins, so that another source can update them."""
+    """The feed's records stay, and another source can take them over."""
     await session.delete(feed)
     await session.flush()

@@ -51,3 +51,6 @@ class DepartmentsKind(ImportKind[Department, DepartmentWrite]):
             await service.update_department(session, department, values)
             for department, values in updates
         ]
+
+    async def remove_entity(self, session: AsyncSession, entity: Department) -> None:
+        await service.delete_department(session, entity.id)

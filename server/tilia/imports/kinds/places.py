@@ -53,7 +53,7 @@ class PlaceTableKind(ImportKind[Place, PlaceWrite]):
     async def create_entities(
         self, session: AsyncSession, values_list: Sequence[PlaceWrite]
     ) -> Sequence[RowVersion]:
-        return await bulk_service.create_places(session, values_list)
+        return await bulk_service.insert_places(session, values_list)
 
     async def update_entities(
         self, session: AsyncSession, updates: Sequence[tuple[Place, PlaceWrite]]

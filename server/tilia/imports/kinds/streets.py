@@ -14,7 +14,7 @@ from tilia.imports.mapping import MappedRow
 from tilia.imports.models import KindName
 from tilia.imports.values.coordinates import Position
 from tilia.imports.values.locations import read_location
-from tilia.streets import service
+from tilia.streets import admin_service, service
 from tilia.streets.geometry import GeoJson
 from tilia.streets.models import Street
 from tilia.streets.names import WORDS_BY_ABBREVIATION, normalize_street_name
@@ -89,3 +89,6 @@ class StreetsKind(ImportKind[Street, StreetWrite]):
         self, session: AsyncSession, updates: Sequence[tuple[Street, StreetWrite]]
     ) -> Sequence[Street]:
         return [await service.update_street(session, street, values) for street, values in updates]
+
+    async def remove_entity(self, session: AsyncSession, entity: Street) -> None:
+        await admin_service.delete_street(session, entity)

@@ -28,7 +28,7 @@ DECIMAL_COUNT = 7
 ANGLE = re.compile(
     r"""([NSEW])? ?([\d.,]+) ?°? ?(?:([\d.,]+) ?['′’] ?)?(?:([\d.,]+) ?(?:"|″|”|''))? ?([NSEW])?"""
 )
-PAIR_SEPARATORS = (r"\s*;\s*", r",\s+", r",", r"(?<=[NS])\s+", r"\s+")
+PAIR_SEPARATORS = (r";", r",\s+", r",", r"(?<=[NS])\s+", r"\s+")
 MAX_COORDINATE_LENGTH = 40
 
 NOT_A_POSITION = LocalizedText(
@@ -99,7 +99,7 @@ def parse_position(text: str) -> Position:
     """Read a latitude and a longitude from one cell."""
     for separator in PAIR_SEPARATORS:
         if len(parts := re.split(separator, text)) == 2:
-            lat, lng = map(parse_coordinate, parts)
+            lat, lng = (parse_coordinate(part.strip()) for part in parts)
             return convert_position(lng, lat)
     raise CellError(NOT_A_POSITION, value=text)
 
