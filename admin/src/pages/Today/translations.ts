@@ -54,7 +54,7 @@ export default defineTranslations('today', en, {
   failingFeeds_other: '{{count}} zdrojů dat nefunguje',
   failingFeedsText: 'Aplikace dál ukazuje naposledy načtená data.',
   reportChart: 'Hlášení za posledních 30 dní',
-  received: 'Přijato',
+  received: 'Nahlášeno',
   resolved: 'Vyřešeno',
   resolutionChart: 'Doba řešení',
   medianDays: 'Medián ve dnech',
