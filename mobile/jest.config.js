@@ -34,6 +34,7 @@ function createProject(platform) {
       `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
       '/node_modules/react-native-reanimated/plugin/',
     ],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/configureTests.js'],
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/tests/support/mockNativeModules.js',

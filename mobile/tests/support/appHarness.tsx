@@ -1,7 +1,7 @@
 // Importing this file gives a test file a real server, and each test a fresh install and database.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { act, cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { createFakeAdapters, type FakeAdapters } from '../../../dev/preview/standIns';
@@ -26,14 +26,6 @@ let server: TestServer;
 /** The test's network and device. They outlive `restartApp`, as a phone's do. */
 export let network: Awaited<ReturnType<typeof startNetworkProxy>>;
 export let device: FakeAdapters;
-
-configure({ asyncUtilTimeout: 30_000 });
-
-// Real responses arrive outside act() by nature; every other error is still printed.
-const printError = console.error;
-console.error = (...parts) => {
-  if (!String(parts[0]).includes('not wrapped in act')) printError(...parts);
-};
 
 beforeAll(async () => {
   server = await startTestServer();
