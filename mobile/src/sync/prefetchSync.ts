@@ -23,7 +23,6 @@ const PREFETCHERS = [
   createPrefetcher(queries.getHomeOptions()),
   () => queryClient.prefetchInfiniteQuery(createNewsListOptions()),
   createPrefetcher(queries.listEventsOptions()),
-  createPrefetcher(queries.listAlertsOptions()),
   createPrefetcher(queries.listCleaningSlotsOptions()),
   createPrefetcher(queries.listOfficerAreasOptions()),
   createPrefetcher(queries.listAppointmentsOptions()),
