@@ -1,11 +1,11 @@
-"""About 230 places: generated collection points and containers, and named facilities."""
+"""About 200 places: generated collection points and containers, and named facilities."""
 
 from collections.abc import Iterator
 from datetime import datetime, time, timedelta
 from random import Random
 from typing import Any
 
-from shapely import LineString
+from shapely import LineString, MultiPoint, Point
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.demo.facilities import FACILITIES_BY_TYPE
@@ -15,7 +15,9 @@ from tilia.places.models import PlaceType, WasteType
 from tilia.places.schemas import PlaceWrite
 from tilia.places.service import create_places
 
-COLLECTION_POINT_SPACING_METERS = 200
+COLLECTION_POINT_SPACING_METERS = 150
+# About 90 m, which keeps a facility's pin out of a cluster at the map's first zoom.
+FACILITY_CLEARANCE_DEGREES = 0.0011
 # The share of collection points that accept each type.
 PROBABILITY_BY_WASTE_TYPE = {
     WasteType.PLASTIC: 1.0,
@@ -113,5 +115,11 @@ def generate_containers(midnight: datetime) -> Iterator[PlaceWrite]:
 async def seed_places(session: AsyncSession) -> None:
     today = await get_current_date(session)
     midnight = datetime.combine(today, time.min, await get_time_zone(session))
-    places = [*generate_collection_points(), *generate_facilities(), *generate_containers(midnight)]
-    await create_places(session, places)
+    facilities = list(generate_facilities())
+    facility_points = MultiPoint([(place.lng, place.lat) for place in facilities])
+    collection_points = [
+        place
+        for place in generate_collection_points()
+        if Point(place.lng, place.lat).distance(facility_points) > FACILITY_CLEARANCE_DEGREES
+    ]
+    await create_places(session, [*collection_points, *facilities, *generate_containers(midnight)])

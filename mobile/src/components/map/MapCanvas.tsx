@@ -19,13 +19,14 @@ export function isMapAvailable(): boolean {
 /** The device's map in the app's theme. It fills its parent; check `isMapAvailable` first. */
 export function MapCanvas(props: MapCanvasProps): ReactElement {
   const { MapView } = getPlatformAdapters().map;
-  const colorScheme = useTheme().isDark ? 'dark' : 'light';
+  const { isDark, isHighContrast } = useTheme();
+  const colorScheme = isDark ? 'dark' : 'light';
   const isAnimated = !useReducedMotion();
 
   return (
     <MapView
       // Google Maps reads the colour scheme, and draws the markers' bitmaps, only once.
-      key={colorScheme}
+      key={`${colorScheme}:${isHighContrast}`}
       palette={PALETTES[colorScheme]}
       colorScheme={colorScheme}
       isAnimated={isAnimated}

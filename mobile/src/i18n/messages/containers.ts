@@ -3,7 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const containers = defineMessages({
   en: {
     title: 'Large containers',
-    search: 'Search by street or waste',
+    search: 'Street or waste',
     nearUser: 'Near me',
     inPlace: 'In place now',
     emptyTitle: 'No containers planned',
@@ -12,7 +12,7 @@ export const containers = defineMessages({
   },
   cs: {
     title: 'Kontejnery',
-    search: 'Hledat ulici nebo odpad',
+    search: 'Ulice či odpad',
     nearUser: 'Poblíž mě',
     inPlace: 'Právě přistaven',
     emptyTitle: 'Žádné kontejnery v plánu',

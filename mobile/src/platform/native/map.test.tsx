@@ -1,5 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
+import type React from 'react';
 import { Platform, Text } from 'react-native';
 import NativeMapView, { Marker } from 'react-native-maps';
 
@@ -10,7 +11,7 @@ const mockAnimateToRegion = jest.fn();
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));
 jest.mock('react-native-maps', () => {
-  const { Component } = jest.requireActual<typeof import('react')>('react');
+  const { Component } = jest.requireActual<typeof React>('react');
   class MockMapView extends Component<React.PropsWithChildren> {
     animateToRegion = mockAnimateToRegion;
     render() {

@@ -35,7 +35,7 @@ type MapModeProps = {
 export function MapMode(props: MapModeProps): ReactElement {
   const { placesQuery, filteredPlaces, destinations, origin, camera, onSelect, onShowList } = props;
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const district = useDistrictStore();
@@ -74,27 +74,30 @@ export function MapMode(props: MapModeProps): ReactElement {
           />
         )}
       </View>
-      <Animated.View style={[styles.controls, aboveSheetStyle]}>
-        <Chip icon="list" title={t('map.list')} onPress={onShowList} style={styles.floating} />
-        <IconButton
-          icon="business-outline"
-          label={t('map.backToDistrict', { name: district.name })}
-          onPress={() => camera.centerOn(district, DISTRICT_ZOOM)}
-          style={styles.floating}
-        />
-        {locator.isLocating ? (
-          <View style={[styles.spinner, styles.floating]}>
-            <ActivityIndicator aria-label={t('map.locating')} color={colors.primary} />
-          </View>
-        ) : (
+      {/* In large text, the controls would cover what the sheet leaves of the map. */}
+      {!(isSheetOpen && isLargeText) && (
+        <Animated.View style={[styles.controls, aboveSheetStyle]}>
+          <Chip icon="list" title={t('map.list')} onPress={onShowList} style={styles.floating} />
           <IconButton
-            icon="locate"
-            label={t('map.myLocation')}
-            onPress={locator.locateUser}
+            icon="business-outline"
+            label={t('map.backToDistrict', { name: district.name })}
+            onPress={() => camera.centerOn(district, DISTRICT_ZOOM)}
             style={styles.floating}
           />
-        )}
-      </Animated.View>
+          {locator.isLocating ? (
+            <View style={[styles.spinner, styles.floating]}>
+              <ActivityIndicator aria-label={t('map.locating')} color={colors.primary} />
+            </View>
+          ) : (
+            <IconButton
+              icon="locate"
+              label={t('map.myLocation')}
+              onPress={locator.locateUser}
+              style={styles.floating}
+            />
+          )}
+        </Animated.View>
+      )}
       {isSheetOpen && (
         <SelectionSheet
           destinations={destinations}
@@ -107,10 +110,15 @@ export function MapMode(props: MapModeProps): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isDark, outline }) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
   header: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, gap: SPACING.md },
-  floating: { boxShadow: FLOATING_SHADOW },
+  floating: {
+    boxShadow: FLOATING_SHADOW,
+    // A shadow does not show on a dark map.
+    ...(isDark && { borderWidth: 1, borderColor: colors.divider }),
+    ...outline,
+  },
   controls: {
     position: 'absolute',
     right: SPACING.lg,

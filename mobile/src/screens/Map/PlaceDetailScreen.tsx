@@ -6,6 +6,7 @@ import type { PlaceRead } from '../../api/generated';
 import { useActivePlaces } from '../../api/placeQueries';
 import { Card, TouchableCard } from '../../components/Card';
 import { useOrigin } from '../../components/hooks/useOrigin';
+import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { isMapAvailable } from '../../components/map/MapCanvas';
 import { MapThumbnail } from '../../components/map/MapThumbnail';
@@ -36,7 +37,10 @@ function PlaceContent({ place }: { place: PlaceRead }): ReactElement {
       {isMapAvailable() && (
         <TouchableCard label={t('map.showOnMap')} onPress={showOnMap}>
           <MapThumbnail position={place} {...appearance} />
-          <ListRow title={t('map.showOnMap')} />
+          <ListRow
+            title={t('map.showOnMap')}
+            trailing={<Icon name="chevron-forward" size={18} color="foregroundMuted" />}
+          />
         </TouchableCard>
       )}
     </>

@@ -7,7 +7,7 @@ import { getRegionZoom, type MapRegion, TILE_SIZE } from '../../utils/mapRegion'
 export const MAX_FEATURE_COUNT = 148;
 /** Items that still overlap at this zoom stay a cluster, which opens as a list. */
 const MAX_CLUSTER_ZOOM = 19;
-const CLUSTER_RADIUS = 56;
+const CLUSTER_RADIUS = 52;
 /** The share of the region added on each side, so that a short pan reveals mounted markers. */
 const REGION_MARGIN = 0.2;
 
