@@ -15,7 +15,7 @@ import { PinLayer } from './PinLayer';
 import { getStreetLines, StreetLayer } from './StreetLayer';
 
 const MAX_ZOOM = 19;
-const DISTRICT_WIDTH_METERS = 1500;
+const DISTRICT_VIEW_HEIGHT_METERS = 700;
 const FIT_OPTIONS: FitBoundsOptions = { padding: [32, 32], maxZoom: 17, animate: false };
 const BASE_MAP_STALE_TIME_MS = 60_000;
 
@@ -28,6 +28,8 @@ type DistrictMapProps = {
   onSelectPin?: (pinId: string) => void;
   /** Called for a click on the map, and with the map's centre for Enter. */
   onPickPosition?: (position: Position) => void;
+  /** What the map starts with: all pins (the default), or the district's centre. */
+  initialView?: 'pins' | 'district';
   height?: number;
   /** More react-leaflet layers. */
   children?: ReactNode;
@@ -36,7 +38,7 @@ type DistrictMapProps = {
 function getInitialBounds(baseMap: BaseMapRead, pins: MapPin[]): LatLngBounds {
   if (pins.length > 0) return latLngBounds(pins);
   if (baseMap.lat !== null && baseMap.lng !== null) {
-    return latLng(baseMap.lat, baseMap.lng).toBounds(DISTRICT_WIDTH_METERS);
+    return latLng(baseMap.lat, baseMap.lng).toBounds(DISTRICT_VIEW_HEIGHT_METERS);
   }
   const streetPoints = baseMap.streets.flatMap(getStreetLines).flat();
   return streetPoints.length > 0 ? latLngBounds(streetPoints) : latLngBounds([35, -10], [60, 30]);
@@ -82,10 +84,13 @@ function LeafletMap({
   selectedPinId,
   onSelectPin,
   onPickPosition,
+  initialView = 'pins',
   children,
 }: DistrictMapProps & { baseMap: BaseMapRead }): ReactElement {
   const { t } = useTranslation('map');
-  const [initialBounds] = useState(() => getInitialBounds(baseMap, pins));
+  const [initialBounds] = useState(() =>
+    getInitialBounds(baseMap, initialView === 'pins' ? pins : []),
+  );
   const selectedPin = pins.find((pin) => pin.id === selectedPinId);
 
   return (
@@ -95,6 +100,7 @@ function LeafletMap({
         bounds={initialBounds}
         boundsOptions={FIT_OPTIONS}
         maxZoom={MAX_ZOOM}
+        zoomSnap={0.5}
         scrollWheelZoom={false}
         zoomControl={false}
         attributionControl={false}

@@ -86,7 +86,8 @@ function Cluster({
           {...buttonProps}
         />
       ) : (
-        <Menu>
+        // Inside the marker, the menu would be clipped by the map and receive no clicks.
+        <Menu withinPortal>
           <Menu.Target>
             <button type="button" {...buttonProps} />
           </Menu.Target>

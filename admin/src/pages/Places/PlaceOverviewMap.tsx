@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
@@ -24,15 +24,17 @@ export function PlaceOverviewMap(filter: { type?: PlaceType; query?: string }): 
   const pinsQuery = useQuery({
     ...listPlacePinsOptions({ query: filter }),
     select: toMapPins,
-    placeholderData: keepPreviousData,
   });
 
   return (
     <>
       <ErrorAlert error={pinsQuery.error} />
       <DistrictMap
+        // A new map starts with every match of a new filter in view.
+        key={JSON.stringify([filter, pinsQuery.isPending])}
+        initialView={filter.type || filter.query ? 'pins' : 'district'}
         label={t('map')}
-        height={300}
+        height={320}
         pins={pinsQuery.data ?? []}
         onSelectPin={(placeId) => void navigate(placeId)}
       />

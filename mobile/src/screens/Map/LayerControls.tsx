@@ -9,7 +9,7 @@ import { SPACING } from '../../theme';
 import { toggleLayer, useFilterStore } from './filterStore';
 import { LayerSheet } from './LayerSheet';
 
-/** A toggle for each layer, and the button that opens all filters. It ends at the screen's edge. */
+/** A toggle for each layer, and the button that opens all filters. */
 export function LayerControls({
   controlStyle,
 }: {
@@ -22,23 +22,23 @@ export function LayerControls({
 
   return (
     <View style={styles.controls}>
-      <IconButton
-        icon="layers"
-        label={
-          wasteFilterCount > 0
-            ? t('map.layersWithFilters', { filterCount: wasteFilterCount })
-            : t('map.layersTitle')
-        }
-        badgeCount={wasteFilterCount}
-        onPress={() => setIsSheetOpen(true)}
-        style={controlStyle}
-      />
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.chips}
       >
+        <IconButton
+          icon="layers"
+          label={
+            wasteFilterCount > 0
+              ? t('map.layersWithFilters', { filterCount: wasteFilterCount })
+              : t('map.layersTitle')
+          }
+          badgeCount={wasteFilterCount}
+          onPress={() => setIsSheetOpen(true)}
+          style={controlStyle}
+        />
         {PLACE_TYPES.map((layer) => (
           <Chip
             key={layer}
@@ -57,12 +57,12 @@ export function LayerControls({
 }
 
 const styles = StyleSheet.create({
-  controls: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginVertical: -SPACING.sm,
-    marginRight: -SPACING.lg,
-  },
+  controls: { marginVertical: -SPACING.sm, marginHorizontal: -SPACING.lg },
   // The vertical padding keeps the chips' shadows from being clipped.
-  chips: { gap: SPACING.sm, padding: SPACING.sm, paddingRight: SPACING.lg },
+  chips: {
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+  },
 });

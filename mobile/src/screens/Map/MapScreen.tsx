@@ -16,6 +16,8 @@ import { filterPlaces } from './placeFilters';
 import { resolveSelection, type Selection, type Venue } from './selection';
 import { useMapCamera } from './useMapCamera';
 
+/** Wide enough for a layer of a few scattered places. */
+const LAYER_OVERVIEW_ZOOM = 14;
 const NO_PLACES: PlaceRead[] = [];
 
 /** A link from another screen: a venue or a place to show, or the only layer to show. */
@@ -48,6 +50,10 @@ export function MapScreen({ route }: StaticScreenProps<MapParams | undefined>): 
     setSelection(linkedSelection);
     setChosenMode(params?.placeId ? 'map' : undefined);
     camera.showAboveSheet(linkedDestination, STREET_ZOOM);
+  } else if (params !== appliedParams && params?.layer) {
+    setAppliedParams(params);
+    setSelection(null);
+    camera.centerOn(district, LAYER_OVERVIEW_ZOOM);
   }
 
   useEffect(() => {
