@@ -1,8 +1,9 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { type FieldErrors, useController } from 'react-hook-form';
+import { type ReactElement, useRef } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { zReportUpload } from '../../api/generated/zod.gen';
 import { Banner } from '../../components/Banner';
@@ -27,6 +28,7 @@ import { enqueueReport } from '../../sync/reportQueue';
 import { CATEGORY_ICONS } from './appearance';
 import { CategoryGrid } from './CategoryGrid';
 import { NearbyReports } from './NearbyReports';
+import { ScrollTarget } from './ScrollTarget';
 import { useReportForm } from './useReportForm';
 
 const MAX_PHOTO_COUNT = 3;
@@ -37,11 +39,12 @@ export function ReportFormScreen({ route }: ReportFormScreenProps): ReactElement
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { form, localId } = useReportForm(route.params?.localId);
   const { control, formState } = form;
-  const category = useController({ control, name: 'category' }).field;
+  const { ref: categoryRef, ...category } = useController({ control, name: 'category' }).field;
   const photoPaths = useController({ control, name: 'photoPaths' }).field;
-  const location = useController({ control, name: 'location' }).field;
+  const { ref: locationRef, ...location } = useController({ control, name: 'location' }).field;
   // `undefined` until there is a draft.
   const serverMessage = useLocalReportStore(
     ({ reports }) => reports.find((report) => report.localId === localId)?.serverMessage,
@@ -58,11 +61,8 @@ export function ReportFormScreen({ route }: ReportFormScreenProps): ReactElement
     navigation.dispatch(StackActions.replace('ReportDelivery', { localId }));
   }
 
-  function showFirstError(errors: FieldErrors<ReportDraft>): void {
-    // These two are not text fields, so the form cannot focus them.
-    const message = (errors.category ?? errors.location)?.message;
-    if (message) showErrorToast(message);
-    else announceFirstError(errors);
+  function scrollToOffset(offset: number): void {
+    scrollRef.current?.scrollTo({ y: offset });
   }
 
   function confirmDiscard(message: string): Promise<boolean> {
@@ -93,6 +93,7 @@ export function ReportFormScreen({ route }: ReportFormScreenProps): ReactElement
   return (
     <Screen
       title={t('reports.form.title')}
+      scrollRef={scrollRef}
       actions={
         serverMessage !== undefined && (
           <IconButton
@@ -106,7 +107,7 @@ export function ReportFormScreen({ route }: ReportFormScreenProps): ReactElement
         <Button
           title={t('reports.form.submit')}
           isBusy={formState.isSubmitting}
-          onPress={form.handleSubmit(submitReport, showFirstError)}
+          onPress={form.handleSubmit(submitReport, announceFirstError)}
         />
       }
     >
@@ -119,23 +120,27 @@ export function ReportFormScreen({ route }: ReportFormScreenProps): ReactElement
         />
       ) : null}
       {!isOnline && <Banner icon="cloud-offline" message={t('reports.form.offline')} />}
-      <CategoryGrid
-        value={category.value}
-        onChange={category.onChange}
-        error={formState.errors.category?.message}
-      />
+      <ScrollTarget ref={categoryRef} onFocus={scrollToOffset}>
+        <CategoryGrid
+          value={category.value}
+          onChange={category.onChange}
+          error={formState.errors.category?.message}
+        />
+      </ScrollTarget>
       <PhotoPicker
         photoPaths={photoPaths.value}
         maxCount={MAX_PHOTO_COUNT}
         onChange={photoPaths.onChange}
         onBeforePick={useLocalReportStore.waitUntilSaved}
       />
-      <LocationPicker
-        value={location.value}
-        onChange={location.onChange}
-        pinIcon={CATEGORY_ICONS[category.value ?? 'other']}
-        error={formState.errors.location?.message}
-      />
+      <ScrollTarget ref={locationRef} onFocus={scrollToOffset}>
+        <LocationPicker
+          value={location.value}
+          onChange={location.onChange}
+          pinIcon={CATEGORY_ICONS[category.value ?? 'other']}
+          error={formState.errors.location?.message}
+        />
+      </ScrollTarget>
       {category.value && location.value?.position && (
         <NearbyReports
           category={category.value}
