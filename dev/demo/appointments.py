@@ -1,4 +1,5 @@
 from datetime import date, timedelta
+from itertools import chain
 from random import Random
 from typing import NamedTuple
 
@@ -8,10 +9,10 @@ from dev.demo.departments import get_department_id
 from dev.demo.district import DEMO_INSTALL_ID
 from tilia.appointments.admin_schemas import ClosureWrite, CounterWrite, OpeningPeriod
 from tilia.appointments.availability import load_schedule
+from tilia.appointments.codes import generate_code
 from tilia.appointments.counters import create_closure, create_counter
 from tilia.appointments.models import Appointment, AppointmentStatus, Counter, CounterIcon
 from tilia.appointments.schedule import Interval, Schedule, build_day_interval, generate_slots
-from tilia.appointments.service import CODE_ALPHABET, CODE_LENGTH
 from tilia.core.install_id import hash_install_id
 from tilia.core.language import Language
 from tilia.core.search import normalize_search_text
@@ -117,11 +118,10 @@ OCCUPANCY_BY_DAY = (0.55, 0.45, 0.3, 0.2, 0.1)
 
 
 def build_appointment(random: Random, counter: Counter, slot: Interval, matter: str) -> Appointment:
-    name, code = random.choice(NAMES), "".join(random.choices(CODE_ALPHABET, k=CODE_LENGTH))
+    name = random.choice(NAMES)
     mailbox = normalize_search_text(name).replace(" ", ".") + str(random.randrange(100))
     phone_number = f"+420200000{random.randrange(300, 1000)}"
     return Appointment(
-        code=code,
         counter=counter,
         starts_at=slot.start,
         ends_at=slot.end,
@@ -129,7 +129,6 @@ def build_appointment(random: Random, counter: Counter, slot: Interval, matter: 
         contact=random.choice([f"{mailbox}@example.org", f"{mailbox}@example.com", phone_number]),
         matter=matter,
         language=Language.EN,
-        search_text=normalize_search_text(f"{code} {name}"),
     )
 
 
@@ -162,7 +161,6 @@ def build_bookings(
 def assign_to_demo_device(appointment: Appointment) -> Appointment:
     appointment.install_hash = hash_install_id(DEMO_INSTALL_ID)
     appointment.name, appointment.contact = "Jana Nováková", "jana.novakova@example.org"
-    appointment.search_text = normalize_search_text(f"{appointment.code} {appointment.name}")
     return appointment
 
 
@@ -173,14 +171,21 @@ def add_to_call_list(appointment: Appointment, phone_number: str) -> None:
     appointment.needs_call = True
 
 
-async def add_past_visit(
+async def build_past_visit(
     session: AsyncSession, random: Random, template: Appointment, age_days: int
-) -> None:
+) -> Appointment:
     schedule = await load_schedule(session, template.counter)
     slots = list_slots_by_day(schedule, schedule.first_day - timedelta(days=age_days))[0]
     visit = build_appointment(random, template.counter, random.choice(slots), template.matter)
     visit.status = AppointmentStatus.DONE
-    session.add(assign_to_demo_device(visit))
+    return assign_to_demo_device(visit)
+
+
+def assign_unique_codes(random: Random, appointments: list[Appointment]) -> None:
+    codes = dict.fromkeys(generate_code(random) for _ in range(2 * len(appointments)))
+    for appointment, code in zip(appointments, codes, strict=False):
+        appointment.code = code
+        appointment.search_text = normalize_search_text(f"{code} {appointment.name}")
 
 
 async def seed_training_closure(session: AsyncSession) -> None:
@@ -218,11 +223,15 @@ async def seed_appointments(session: AsyncSession) -> None:
         counter = await seed_counter(session, demo_counter)
         schedule = await load_schedule(session, counter)
         appointments = build_bookings(random, counter, schedule, demo_counter.matters)
-        session.add_all(appointments)
         bookings_by_counter_name[counter.name] = appointments
     assign_to_demo_device(bookings_by_counter_name["ID cards and passports"][-8])
     add_to_call_list(bookings_by_counter_name["Permanent residence"][-1], "+420200000201")
     add_to_call_list(bookings_by_counter_name["Trade licences"][-1], "+420200000202")
-    await add_past_visit(session, random, bookings_by_counter_name["Parking permits"][0], 30)
-    await add_past_visit(session, random, bookings_by_counter_name["Dog and local fees"][0], 90)
+    all_appointments = [
+        *chain.from_iterable(bookings_by_counter_name.values()),
+        await build_past_visit(session, random, bookings_by_counter_name["Parking permits"][0], 30),
+        await build_past_visit(session, random, bookings_by_counter_name["Trade licences"][0], 90),
+    ]
+    assign_unique_codes(random, all_appointments)
+    session.add_all(all_appointments)
     await session.flush()

@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 
 from tests.appointments.support import get_only_status, list_free_times, list_own_appointments
@@ -158,6 +160,14 @@ async def test_closure_is_refused_if_a_booking_was_not_confirmed(clerk, client, 
 
     assert get_problem(response) == (409, "appointments_affected")
     assert await get_only_status(client) == "booked"
+
+
+async def test_concurrent_closure_and_booking_never_both_succeed(clerk, client, post_booking):
+    responses = await asyncio.gather(
+        clerk.post(CLOSURES_URL, json=TUESDAY_CLOSURE), post_booking(client)
+    )
+
+    assert [response.status_code for response in responses] in ([201, 422], [409, 201])
 
 
 async def test_extending_a_closure_cancels_newly_affected_bookings(clerk, client, book_appointment):

@@ -13,6 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.appointments import errors
 from tilia.appointments.availability import load_schedule
+from tilia.appointments.codes import generate_code
 from tilia.appointments.messages import MailKind, enqueue_appointment_mail
 from tilia.appointments.models import Appointment, AppointmentStatus, Counter
 from tilia.appointments.schedule import Interval
@@ -28,9 +29,6 @@ from tilia.core.search import normalize_search_text
 from tilia.core.settings import get_settings
 
 MAX_UPCOMING_COUNT = 5
-# Without the look-alikes 0/O/Q/D, 1/I/L, 2/Z, 5/S, 6/G, 8/B and U/V.
-CODE_ALPHABET = "ACEFHJKMNPRTWXY3479"
-CODE_LENGTH = 6
 
 
 async def lock_counter(session: AsyncSession, counter_id: UUID) -> Counter:
@@ -63,9 +61,9 @@ async def count_appointments(session: AsyncSession, *filters: ColumnElement[bool
     return (await session.execute(statement)).scalar_one()
 
 
-async def generate_booking_code(session: AsyncSession) -> str:
+async def generate_unused_code(session: AsyncSession) -> str:
     while True:
-        code = "".join(secrets.choice(CODE_ALPHABET) for _ in range(CODE_LENGTH))
+        code = generate_code(secrets.SystemRandom())
         if not await session.scalar(select(exists().where(Appointment.code == code))):
             return code
 
@@ -122,7 +120,7 @@ async def create_appointment(
     await check_upcoming_limit(
         session, Appointment.contact == values.contact, errors.ContactLimitError
     )
-    code = await generate_booking_code(session)
+    code = await generate_unused_code(session)
     appointment = Appointment(
         code=code,
         counter=counter,

@@ -117,7 +117,7 @@ export default defineTranslations('appointments', en, {
   title: 'Rezervace',
   choose: 'Vyberte…',
   erased: 'Osobní údaje smazány',
-  markDone: 'Vyřízeno',
+  markDone: 'Vyřídit',
   statuses: { done: 'Vyřízeno', cancelled: 'Zrušeno' },
   languages: { en: 'Angličtina', cs: 'Čeština' },
   fields: {
@@ -159,7 +159,7 @@ export default defineTranslations('appointments', en, {
   callList: {
     title: 'K obvolání',
     text: 'Tyto rezervace úřad zrušil a objednaní uvedli jen telefon.',
-    markContacted: 'Informováno',
+    markContacted: 'Odškrtnout',
   },
   affected: {
     title_one: 'Změna se týká {{count}} rezervace',
