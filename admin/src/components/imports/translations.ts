@@ -42,7 +42,7 @@ export default defineTranslations('importResults', en, {
     containers: 'Velkoobjemové kontejnery',
     cleaning: 'Blokové čištění',
     events: 'Akce',
-    officers: 'Okrskáři',
+    officers: 'Strážníci',
     departments: 'Odbory',
     weather: 'Předpověď počasí',
     notices: 'Úřední deska',

@@ -36,6 +36,7 @@ export function WizardPage({ kind }: { kind: KindName }): ReactElement {
         active={state.step === 'done' ? STEPS.length : STEPS.indexOf(state.step)}
         size="sm"
         maw={720}
+        styles={{ stepCompletedIcon: { color: 'var(--on-primary)' } }}
       >
         {STEPS.map((step) => (
           <Stepper.Step
