@@ -15,8 +15,9 @@ export function splitSearchWords(text: string): string[] {
 
 /** Tells whether `normalizedText` contains each of `words`, which come from splitSearchWords. */
 export function containsAllWords(normalizedText: string, words: readonly string[]): boolean {
-  for (const word of words) {
-    if (!normalizedText.includes(word)) return false;
+  // This runs once per record and keystroke; without a JIT, for-of allocates an iterator each time.
+  for (let index = 0; index < words.length; index++) {
+    if (!normalizedText.includes(words[index]!)) return false;
   }
   return true;
 }

@@ -18,6 +18,7 @@ import { type ResultKind, ResultRow } from './ResultRows';
 import { type MatchesByKind, useSearchResults } from './useSearchResults';
 
 const PREVIEW_ROW_COUNT = 3;
+const SINGLE_KIND_PREVIEW_ROW_COUNT = 50;
 const SUGGESTION_COUNT = 6;
 
 /** Without an item, the row leads to all matches of its kind. */
@@ -50,7 +51,8 @@ export function SearchScreen(): ReactElement {
   const matchCount = visibleKinds.reduce((sum, kind) => sum + countMatches(kind), 0);
   useResultAnnouncement(query === '' || isLoading ? undefined : matchCount);
 
-  const rowLimit = visibleKinds.length > 1 ? PREVIEW_ROW_COUNT : Infinity;
+  const previewRowCount = kinds.length > 1 ? PREVIEW_ROW_COUNT : SINGLE_KIND_PREVIEW_ROW_COUNT;
+  const rowLimit = selectedKind ? Infinity : previewRowCount;
   const suggestions = listRows('screens', APP_SCREENS.slice(0, SUGGESTION_COUNT), Infinity);
   const sections: ListSection<Row>[] =
     query === ''
