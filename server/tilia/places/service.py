@@ -65,13 +65,6 @@ async def create_places(session: AsyncSession, values_list: Iterable[PlaceWrite]
     return places
 
 
-async def update_places(session: AsyncSession, updates: Iterable[tuple[Place, PlaceWrite]]) -> None:
-    for place, values in updates:
-        for name, value in values.model_dump().items():
-            setattr(place, name, value)
-    await session.flush()
-
-
 async def update_place(session: AsyncSession, place: Place, values: PlaceWrite) -> Place:
     return await update_entity(session, place, values)
 

@@ -15,7 +15,7 @@ import { PinLayer } from './PinLayer';
 import { getStreetLines, StreetLayer } from './StreetLayer';
 
 const MAX_ZOOM = 19;
-const DISTRICT_VIEW_HEIGHT_METERS = 700;
+const DISTRICT_VIEW_HEIGHT_METERS = 380;
 const FIT_OPTIONS: FitBoundsOptions = { padding: [32, 32], maxZoom: 17, animate: false };
 const BASE_MAP_STALE_TIME_MS = 60_000;
 

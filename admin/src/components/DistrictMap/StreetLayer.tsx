@@ -7,7 +7,7 @@ import classes from './DistrictMap.module.css';
 import { OverlayMarker } from './OverlayMarker';
 import { useViewport } from './useViewport';
 
-const MIN_LABEL_ZOOM = 15;
+const MIN_LABEL_ZOOM = 16;
 const MAX_LABEL_COUNT = 60;
 
 /** An address point becomes a line of zero length, which a round line cap draws as a dot. */
