@@ -3,11 +3,12 @@ from io import BytesIO
 
 import nh3
 from dateutil.relativedelta import relativedelta
+from fpdf import FPDF
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.demo.artwork import draw_artwork
 from dev.demo.content import ContentItem, load_items
-from dev.demo.pdfs import DemoPdf, store_pdf
+from dev.demo.pdfs import add_heading, add_paragraph, create_pdf, store_pdf
 from tilia.district.service import get_current_date
 from tilia.magazine.schemas import MagazineIssueWrite
 from tilia.magazine.service import create_magazine_issue
@@ -27,30 +28,30 @@ TEXT_BLOCK_PATTERN = re.compile(r"<(p|h2|li)>(.*?)</\1>", re.DOTALL)
 Article = tuple[int, ContentItem]
 
 
-def add_cover(pdf: DemoPdf, label: str, title: str, color: str, article: Article) -> None:
+def add_cover(pdf: FPDF, label: str, title: str, color: str, article: Article) -> None:
     variant, item = article
     pdf.add_page()
     pdf.set_fill_color(color)
     pdf.rect(0, 0, pdf.w, pdf.h, style="F")
-    pdf.add_paragraph("Linden Leaf", 54, "#FFFFFF")
-    pdf.add_paragraph(f"The Linden Hill magazine · {label}", 14, "#FFFFFF")
+    add_paragraph(pdf, "Linden Leaf", 54, "#FFFFFF")
+    add_paragraph(pdf, f"The Linden Hill magazine · {label}", 14, "#FFFFFF")
     pdf.image(BytesIO(draw_artwork(item["theme"], variant).content), x=-12, y=56, w=pdf.w + 24)
     pdf.set_y(171)
-    pdf.add_paragraph(title, 25, "#FFFFFF")
+    add_paragraph(pdf, title, 25, "#FFFFFF")
 
 
-def add_article(pdf: DemoPdf, article: Article) -> None:
+def add_article(pdf: FPDF, article: Article) -> None:
     variant, item = article
     pdf.add_page()
     pdf.image(BytesIO(draw_artwork(item["theme"], variant).thumbnail_content), w=pdf.epw)
     pdf.ln(5)
-    pdf.add_heading(item["title"])
+    add_heading(pdf, item["title"])
     for tag, html in TEXT_BLOCK_PATTERN.findall(item["body"]):
         text = " ".join(nh3.clean(html, tags=set()).split())
         if tag == "h2":
-            pdf.add_heading(text, 12)
+            add_heading(pdf, text, 12)
         else:
-            pdf.add_paragraph(f"• {text}" if tag == "li" else text, 10)
+            add_paragraph(pdf, f"• {text}" if tag == "li" else text, 10)
 
 
 async def seed_magazine(session: AsyncSession) -> None:
@@ -60,7 +61,7 @@ async def seed_magazine(session: AsyncSession) -> None:
     other_articles = [article for article in articles if article[1]["theme"] not in COVERS_BY_THEME]
     for index, (theme, (title, color)) in enumerate(COVERS_BY_THEME.items()):
         month = today - relativedelta(months=index)
-        pdf = DemoPdf()
+        pdf = create_pdf()
         add_cover(pdf, f"{month.month}/{month.year}", title, color, articles_by_theme[theme])
         for article in (articles_by_theme[theme], *other_articles[index * 2 : index * 2 + 3]):
             add_article(pdf, article)

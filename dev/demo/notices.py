@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.demo.artwork import draw_artwork
 from dev.demo.content import ContentItem, load_items
 from dev.demo.departments import get_department_id
-from dev.demo.pdfs import DemoPdf, store_pdf
+from dev.demo.pdfs import add_heading, add_paragraph, create_pdf, store_pdf
 from tilia.district.service import get_current_date
 from tilia.notices.schemas import NoticeAttachmentWrite, NoticeWrite
 from tilia.notices.service import create_notice
@@ -25,20 +25,20 @@ CLOSING_SECTIONS = {
 
 
 def build_notice_pdf(item: ContentItem, reference_number: str, posted_at: date) -> FPDF:
-    pdf = DemoPdf()
+    pdf = create_pdf()
     pdf.add_page()
-    pdf.add_heading("Linden Hill District Office", 13)
-    pdf.add_paragraph(f"{item['department']}\nReference {reference_number}", 9)
+    add_heading(pdf, "Linden Hill District Office", 13)
+    add_paragraph(pdf, f"{item['department']}\nReference {reference_number}", 9)
     pdf.line(pdf.l_margin, pdf.y, pdf.w - pdf.r_margin, pdf.y)
     pdf.ln(8)
-    pdf.add_heading(item["title"])
+    add_heading(pdf, item["title"])
     for paragraph in item["paragraphs"]:
-        pdf.add_paragraph(paragraph)
+        add_paragraph(pdf, paragraph)
     pdf.add_page()
     for heading, text in CLOSING_SECTIONS.items():
-        pdf.add_heading(heading, 13)
-        pdf.add_paragraph(text)
-    pdf.add_paragraph(f"Posted on {posted_at.day} {posted_at:%B %Y}.", 9)
+        add_heading(pdf, heading, 13)
+        add_paragraph(pdf, text)
+    add_paragraph(pdf, f"Posted on {posted_at.day} {posted_at:%B %Y}.", 9)
     return pdf
 
 

@@ -18,21 +18,23 @@ TEXT_COLOR = "#171C19"
 BRAND_COLOR = "#1F6547"
 
 
-class DemoPdf(FPDF):
-    def __init__(self) -> None:
-        super().__init__(format="A5")
-        self.set_margin(14)
-        self.add_font("Geologica", fname=FONT_PATH)
-        self.set_font("Geologica")
+def create_pdf() -> FPDF:
+    pdf = FPDF(format="A5")
+    pdf.set_margin(14)
+    pdf.add_font("Geologica", fname=FONT_PATH)
+    pdf.set_font("Geologica")
+    return pdf
 
-    def add_paragraph(self, text: str, size: float = 11, color: str = TEXT_COLOR) -> None:
-        self.set_font_size(size)
-        self.set_text_color(color)
-        self.multi_cell(0, 1.5 + size * 0.38, text, align="L", new_x=XPos.LMARGIN, new_y=YPos.NEXT)
-        self.ln(3)
 
-    def add_heading(self, text: str, size: float = 17) -> None:
-        self.add_paragraph(text, size, BRAND_COLOR)
+def add_paragraph(pdf: FPDF, text: str, size: float = 11, color: str = TEXT_COLOR) -> None:
+    pdf.set_font_size(size)
+    pdf.set_text_color(color)
+    pdf.multi_cell(0, 1.5 + size * 0.38, text, align="L", new_x=XPos.LMARGIN, new_y=YPos.NEXT)
+    pdf.ln(3)
+
+
+def add_heading(pdf: FPDF, text: str, size: float = 17) -> None:
+    add_paragraph(pdf, text, size, BRAND_COLOR)
 
 
 async def store_pdf(session: AsyncSession, pdf: FPDF) -> Document:
