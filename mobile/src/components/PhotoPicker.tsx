@@ -97,6 +97,7 @@ const useStyles = createStyles(({ colors, outline, isLargeText }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
+    paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.sm,
     borderWidth: 1,
     borderStyle: 'dashed',
