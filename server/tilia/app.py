@@ -16,7 +16,9 @@ from tilia.core.listener import database_listener
 from tilia.core.logs import RequestLogMiddleware, configure_logging
 from tilia.core.problems import PROBLEM_RESPONSES, add_exception_handlers
 from tilia.core.rate_limit import limit_address_writes
+from tilia.core.response_cache import CacheHitMiddleware
 from tilia.core.settings import get_settings
+from tilia.core.upload_pacing import UploadPacingMiddleware
 from tilia.features import import_feature_modules, load_models
 from tilia.notifications.signals import SignalSocketMiddleware
 from tilia.staff.upload_guard import UploadGuardMiddleware
@@ -82,9 +84,11 @@ def create_app() -> FastAPI:
         compresslevel=6,
         exclude_content_types=(*DEFAULT_EXCLUDED_CONTENT_TYPES, "application/pdf"),
     )
+    app.add_middleware(UploadPacingMiddleware, paths=UPLOAD_LIMITS_BY_PATH)
     staff_upload_paths = {path for path in UPLOAD_LIMITS_BY_PATH if path.startswith(ADMIN_PREFIX)}
     app.add_middleware(UploadGuardMiddleware, paths=staff_upload_paths)
     app.add_middleware(BodyLimitMiddleware, limits_by_path=UPLOAD_LIMITS_BY_PATH)
+    app.add_middleware(CacheHitMiddleware)
     app.add_middleware(RequestLogMiddleware)
     if cors_origins := get_settings().cors_origins:
         app.add_middleware(

@@ -17,6 +17,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from tilia.core.clock import get_current_time
 from tilia.core.language import Language
 from tilia.core.models import ContentEntity, DeviceEntity, VersionedEntity
+from tilia.core.search import declare_search_index
 
 # A resident can cancel or move an appointment until this long before it starts.
 CHANGE_NOTICE = timedelta(hours=2)
@@ -83,12 +84,7 @@ class Appointment(DeviceEntity):
         Index(None, "counter_id", "starts_at"),
         Index(None, "starts_at", "id"),
         Index(None, "needs_call", postgresql_where=text("needs_call")),
-        Index(
-            None,
-            "search_text",
-            postgresql_using="gin",
-            postgresql_ops={"search_text": "gin_trgm_ops"},
-        ),
+        declare_search_index(),
     )
 
     code: Mapped[str] = mapped_column(unique=True)

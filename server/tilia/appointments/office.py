@@ -14,7 +14,7 @@ from tilia.appointments.schedule import build_day_interval
 from tilia.appointments.service import check_is_booked, lock_appointment, record_cancellation
 from tilia.core.contact import is_email_address
 from tilia.core.pagination import PageRequest, fetch_page
-from tilia.core.search import normalize_search_text
+from tilia.core.search import build_word_filter
 from tilia.district.service import get_current_date, get_time_zone
 
 
@@ -37,11 +37,7 @@ async def search_appointments(
     session: AsyncSession, page: PageRequest, query: str
 ) -> tuple[Sequence[Appointment], str | None]:
     """Match each word of `query` against the code and the name; latest first."""
-    word_filters = [
-        Appointment.search_text.contains(word, autoescape=True)
-        for word in normalize_search_text(query).split()
-    ]
-    statement = select(Appointment).where(*word_filters)
+    statement = select(Appointment).where(build_word_filter(query, Appointment.search_text))
     return await fetch_page(session, statement, page, [Appointment.starts_at, Appointment.id])
 
 

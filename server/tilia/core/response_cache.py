@@ -18,6 +18,7 @@ from fastapi import Request, Response
 from fastapi.routing import APIRoute
 from sqlalchemy import event, func, select
 from sqlalchemy.orm import ORMExecuteState, Session
+from starlette.types import ASGIApp, Receive, Scope, Send
 
 from tilia.core.database import call_after_commit
 from tilia.core.listener import database_listener
@@ -34,12 +35,14 @@ class CacheEntry:
     gzip_body: bytes
     etag: str
     media_type: str | None
+    route: APIRoute | None = None
 
 
-def create_entry(response: Response) -> CacheEntry:
+def create_entry(response: Response, route: APIRoute) -> CacheEntry:
     body = bytes(response.body)
     etag = f'W/"{sha256(body).hexdigest()[:32]}"'
-    return CacheEntry(body, gzip.compress(body, compresslevel=6), etag, response.media_type)
+    gzip_body = gzip.compress(body, compresslevel=6)
+    return CacheEntry(body, gzip_body, etag, response.media_type, route)
 
 
 def measure_entry(key: str, entry: CacheEntry) -> int:
@@ -65,10 +68,10 @@ class ResponseCache:
         """Return the entry for `key`. Simultaneous misses share one call of `load_entry`."""
         if not database_listener.is_connected:
             return await load_entry()
-        if entry := self._find_entry(key):
+        if entry := self.find_entry(key):
             return entry
         async with self._locks.setdefault(key, asyncio.Lock()):
-            if entry := self._find_entry(key):
+            if entry := self.find_entry(key):
                 return entry
             generation = self._generation
             entry = await load_entry()
@@ -77,7 +80,9 @@ class ResponseCache:
                 self._store_entry(key, entry)
             return entry
 
-    def _find_entry(self, key: str) -> CacheEntry | None:
+    def find_entry(self, key: str) -> CacheEntry | None:
+        if not database_listener.is_connected:
+            return None
         minute = int(time.time() // 60)
         if minute != self._minute:
             self._minute = minute
@@ -95,6 +100,10 @@ class ResponseCache:
 
 response_cache = ResponseCache()
 database_listener.subscribe_channel(CONTENT_CHANNEL, response_cache.clear_entries)
+
+
+def build_cache_key(scope: Scope) -> str:
+    return f"{scope['raw_path']!r}?{scope['query_string']!r}"
 
 
 def build_response(request: Request, entry: CacheEntry) -> Response:
@@ -116,12 +125,28 @@ class CachedRoute(APIRoute):
         async def handle_request(request: Request) -> Response:
             async def load_entry() -> CacheEntry:
                 response = await handle_uncached_request(request)
-                return await to_thread.run_sync(create_entry, response)
+                return await to_thread.run_sync(create_entry, response, self)
 
-            key = f"{request.scope['raw_path']!r}?{request.scope['query_string']!r}"
+            key = build_cache_key(request.scope)
             return build_response(request, await response_cache.get_entry(key, load_entry))
 
         return handle_request
+
+
+class CacheHitMiddleware:
+    """Serves what a `CachedRoute` has stored, ahead of the router, which tries routes in turn."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        is_read = scope["type"] == "http" and scope["method"] == "GET"
+        if is_read and (entry := response_cache.find_entry(build_cache_key(scope))):
+            # Metrics label a request by its route.
+            scope["route"] = entry.route
+            await build_response(Request(scope), entry)(scope, receive, send)
+        else:
+            await self.app(scope, receive, send)
 
 
 def record_content_change(session: Session) -> None:

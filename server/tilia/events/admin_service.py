@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from tilia.core.clock import get_current_time
 from tilia.core.pagination import PageRequest, fetch_page
 from tilia.core.publishing import PublishingStatus, build_publishing_filter
-from tilia.core.search import build_search_filter
+from tilia.core.search import build_word_filter
 from tilia.events import service
 from tilia.events.admin_schemas import EventCreate, EventPeriod
 from tilia.events.models import Event
@@ -25,7 +25,7 @@ async def list_events(
     statement = select(Event).where(
         has_ended if is_past else ~has_ended,
         build_publishing_filter(Event, status),
-        build_search_filter(query, Event.title, Event.venue_name),
+        build_word_filter(query, Event.search_text),
     )
     sort_columns = [Event.starts_at, Event.id]
     return await fetch_page(session, statement, page, sort_columns, descending=is_past)

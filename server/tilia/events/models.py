@@ -5,6 +5,7 @@ from sqlalchemy import CheckConstraint, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tilia.core.models import MediaReference, PublishableEntity
+from tilia.core.search import declare_search_index, declare_search_text
 
 
 class EventCategory(StrEnum):
@@ -21,6 +22,7 @@ class Event(PublishableEntity):
         Index(None, "starts_at", "id"),
         Index(None, "ends_at"),
         CheckConstraint("starts_at <= ends_at", name="time_order"),
+        declare_search_index(),
     )
 
     title: Mapped[str]
@@ -35,3 +37,4 @@ class Event(PublishableEntity):
     description: Mapped[str]
     image_url: Mapped[str | None] = mapped_column(MediaReference)
     image_description: Mapped[str | None]
+    search_text: Mapped[str] = declare_search_text("title", "venue_name")

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from tilia.core.clock import get_current_time
 from tilia.core.entities import add_entity, get_entity, update_entity
 from tilia.core.pagination import PageRequest, fetch_page
-from tilia.core.search import build_search_filter
+from tilia.core.search import build_word_filter
 from tilia.district.service import get_time_zone
 from tilia.events.models import Event, EventCategory
 from tilia.events.schedule import (
@@ -60,7 +60,7 @@ async def list_past_events(
     statement = select(Event).where(
         Event.build_published_filter(),
         Event.ends_at < get_current_time(),
-        build_search_filter(query, Event.title, Event.venue_name),
+        build_word_filter(query, Event.search_text),
     )
     if category:
         statement = statement.where(Event.category == category)

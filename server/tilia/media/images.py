@@ -4,6 +4,7 @@ import asyncio
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from io import BytesIO
+from tempfile import TemporaryFile
 
 from PIL import Image, ImageOps, UnidentifiedImageError
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -45,9 +46,11 @@ def decode_image(content: bytes) -> Image.Image:
 
 
 def encode_jpeg(image: Image.Image) -> bytes:
-    output = BytesIO()
-    image.save(output, "JPEG", quality=82)
-    return output.getvalue()
+    # Pillow releases the GIL while it encodes to a real file, but not to a BytesIO.
+    with TemporaryFile() as file:
+        image.save(file, "JPEG", quality=82)
+        file.seek(0)
+        return file.read()
 
 
 def convert_image(content: bytes) -> ProcessedImage:

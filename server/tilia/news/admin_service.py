@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.core.pagination import PageRequest, fetch_page
 from tilia.core.publishing import PublishingStatus, build_publishing_filter
-from tilia.core.search import build_search_filter
+from tilia.core.search import build_word_filter
 from tilia.news.models import NewsItem
 
 
@@ -13,6 +13,6 @@ async def list_news(
     session: AsyncSession, page: PageRequest, query: str | None, status: PublishingStatus | None
 ) -> tuple[Sequence[NewsItem], str | None]:
     statement = select(NewsItem).where(
-        build_publishing_filter(NewsItem, status), build_search_filter(query, NewsItem.title)
+        build_publishing_filter(NewsItem, status), build_word_filter(query, NewsItem.search_text)
     )
     return await fetch_page(session, statement, page, [NewsItem.published_at, NewsItem.id])

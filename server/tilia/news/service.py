@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.core.entities import add_entity, get_entity, update_entity
 from tilia.core.pagination import PageRequest, fetch_page
-from tilia.core.search import build_search_filter
+from tilia.core.search import build_word_filter
 from tilia.news.models import NewsItem, NewsSource
 from tilia.news.schemas import NewsItemWrite
 
@@ -18,7 +18,7 @@ async def list_published_news(
     query: str | None = None,
 ) -> tuple[Sequence[NewsItem], str | None]:
     statement = select(NewsItem).where(
-        NewsItem.build_published_filter(), build_search_filter(query, NewsItem.title)
+        NewsItem.build_published_filter(), build_word_filter(query, NewsItem.search_text)
     )
     if source:
         statement = statement.where(NewsItem.source == source)

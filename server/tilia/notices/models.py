@@ -16,6 +16,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tilia.core.clock import get_current_time
 from tilia.core.models import Entity, PublicContent, PublishableEntity
+from tilia.core.search import declare_search_index, declare_search_text
 from tilia.departments.models import Department
 from tilia.district.models import District
 from tilia.district.schemas import DistrictWrite
@@ -57,7 +58,10 @@ class NoticeAttachment(PublicContent, Entity):
 
 class Notice(PublishableEntity):
     __tablename__ = "notices"
-    __table_args__ = (CheckConstraint("remove_at >= posted_at", name="date_order"),)
+    __table_args__ = (
+        CheckConstraint("remove_at >= posted_at", name="date_order"),
+        declare_search_index(),
+    )
 
     title: Mapped[str]
     reference_number: Mapped[str | None]
@@ -65,6 +69,7 @@ class Notice(PublishableEntity):
     posted_at: Mapped[date] = mapped_column(index=True)
     remove_at: Mapped[date | None] = mapped_column(index=True)
     source_url: Mapped[str | None]
+    search_text: Mapped[str] = declare_search_text("title", "reference_number")
 
     attachments: Mapped[list[NoticeAttachment]] = relationship(
         lazy="selectin",

@@ -8,7 +8,7 @@ from tilia.core.clock import get_current_time
 from tilia.core.entities import add_entity, get_entity
 from tilia.core.pagination import PageRequest, fetch_page
 from tilia.core.publishing import PublishingStatus, build_publishing_filter
-from tilia.core.search import build_search_filter
+from tilia.core.search import build_word_filter
 from tilia.departments.service import check_department_exists
 from tilia.documents.service import get_referenced_document
 from tilia.notices.models import Notice, NoticeAttachment
@@ -33,7 +33,7 @@ async def list_all_notices(
 ) -> tuple[Sequence[Notice], str | None]:
     statement = select(Notice).where(
         build_publishing_filter(Notice, status),
-        build_search_filter(query, Notice.title, Notice.reference_number),
+        build_word_filter(query, Notice.search_text),
     )
     return await fetch_page(session, statement, page, [Notice.posted_at, Notice.id])
 

@@ -6,6 +6,7 @@ from sqlalchemy import ARRAY, ForeignKey, Index, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tilia.core.models import CZECH_COLLATION, ContentEntity, MediaReference
+from tilia.core.search import declare_search_index, declare_search_text
 
 
 class PlaceType(StrEnum):
@@ -28,7 +29,11 @@ class WasteType(StrEnum):
 
 class Place(ContentEntity):
     __tablename__ = "places"
-    __table_args__ = (Index(None, "name", "id"), Index(None, "type", "valid_to"))
+    __table_args__ = (
+        Index(None, "name", "id"),
+        Index(None, "type", "valid_to"),
+        declare_search_index(),
+    )
 
     type: Mapped[PlaceType]
     name: Mapped[str] = mapped_column(Text(collation=CZECH_COLLATION))
@@ -46,6 +51,7 @@ class Place(ContentEntity):
     photo_url: Mapped[str | None] = mapped_column(MediaReference)
     valid_from: Mapped[datetime | None]
     valid_to: Mapped[datetime | None]
+    search_text: Mapped[str] = declare_search_text("name", "address")
     # Set on the public copy of an approved shared place.
     shared_place_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("shared_places.id", ondelete="CASCADE"), unique=True

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from tilia.core.clock import get_current_time
 from tilia.core.entities import add_entity, update_entity
 from tilia.core.pagination import PageRequest, fetch_page
-from tilia.core.search import build_search_filter
+from tilia.core.search import build_word_filter
 from tilia.places.errors import PlaceIsSharedError
 from tilia.places.models import Place, PlaceType
 from tilia.places.schemas import PlaceWrite
@@ -22,7 +22,7 @@ def select_places(
 ) -> Select[Place]:
     statement = select(Place).where(
         ~build_unexpired_filter() if is_expired else build_unexpired_filter(),
-        build_search_filter(query, Place.name, Place.address),
+        build_word_filter(query, Place.search_text),
     )
     return statement.where(Place.type == place_type) if place_type else statement
 

@@ -6,6 +6,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tilia.core.models import Base, DeviceEntity, Entity, MediaReference, VersionedEntity
+from tilia.core.search import declare_search_index
 from tilia.departments.models import Department
 
 
@@ -70,12 +71,7 @@ class Report(DeviceEntity):
         Index(None, "created_at", "id"),
         Index(None, "status", "created_at", "id"),
         Index(None, "category", "status", "lat"),
-        Index(
-            None,
-            "search_text",
-            postgresql_using="gin",
-            postgresql_ops={"search_text": "gin_trgm_ops"},
-        ),
+        declare_search_index(),
     )
 
     # The readable ID, such as 2027-0412. The API exposes it as `id`.

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
 from tilia.core.pagination import PageRequest, fetch_page
-from tilia.core.search import normalize_search_text
+from tilia.core.search import build_word_filter
 from tilia.reports.admin_schemas import (
     AdminReport,
     PossibleDuplicate,
@@ -48,8 +48,8 @@ def build_report_filter(values: ReportFilter) -> ColumnElement[bool]:
         filters.append(Report.category == values.category)
     if values.department_id:
         filters.append(Report.department_id == values.department_id)
-    if words := normalize_search_text(values.query or "").split():
-        has_words = and_(*(Report.search_text.contains(word, autoescape=True) for word in words))
+    if values.query:
+        has_words = build_word_filter(values.query, Report.search_text)
         filters.append(or_(has_words, Report.contact == values.query))
     return and_(true(), *filters)
 

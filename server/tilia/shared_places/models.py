@@ -4,6 +4,7 @@ from sqlalchemy import Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tilia.core.models import DeviceEntity, MediaReference
+from tilia.core.search import declare_search_index, declare_search_text
 
 
 class SharedPlaceStatus(StrEnum):
@@ -19,6 +20,7 @@ class SharedPlace(DeviceEntity):
     __table_args__ = (
         UniqueConstraint("install_hash", "idempotency_key"),
         Index(None, "status", "created_at", "id"),
+        declare_search_index(),
     )
 
     name: Mapped[str]
@@ -30,3 +32,4 @@ class SharedPlace(DeviceEntity):
     is_approximate: Mapped[bool]
     status: Mapped[SharedPlaceStatus] = mapped_column(default=SharedPlaceStatus.PENDING)
     rejection_reason: Mapped[str | None]
+    search_text: Mapped[str] = declare_search_text("name", "description")

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from tilia.core.errors import NotFoundError
 from tilia.core.language import LocalizedText
 from tilia.core.pagination import PageRequest, fetch_page
-from tilia.core.search import build_search_filter
+from tilia.core.search import build_word_filter
 from tilia.notifications.service import notify_devices
 from tilia.places.models import PlaceType
 from tilia.places.schemas import PlaceWrite
@@ -32,7 +32,7 @@ async def list_shared_places(
     """Return pending places oldest first, and decided ones newest first."""
     statement = select(SharedPlace).where(
         SharedPlace.status == status,
-        build_search_filter(query, SharedPlace.name, SharedPlace.description),
+        build_word_filter(query, SharedPlace.search_text),
     )
     return await fetch_page(
         session,

@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.cleaning.models import CleaningSlot
 from tilia.core.pagination import PageRequest, fetch_page
-from tilia.core.search import build_search_filter
+from tilia.core.search import build_word_filter
 from tilia.district.service import get_current_date
 from tilia.officers.models import OfficerArea
 from tilia.streets.errors import StreetInUseError
@@ -15,7 +15,7 @@ from tilia.streets.models import Street
 async def list_streets(
     session: AsyncSession, page: PageRequest, query: str | None
 ) -> tuple[Sequence[Street], str | None]:
-    statement = select(Street).where(build_search_filter(query, Street.name))
+    statement = select(Street).where(build_word_filter(query, Street.search_text))
     return await fetch_page(session, statement, page, [Street.name], descending=False)
 
 

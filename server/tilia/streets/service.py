@@ -16,6 +16,8 @@ from tilia.streets.names import normalize_street_name
 from tilia.streets.schemas import StreetWrite, clean_street_name
 
 NEAREST_STREET_RADIUS_METERS = 300
+# Most positions are this close to a street, and so small a circle holds few candidates.
+FIRST_RADIUS_METERS = 30
 
 
 async def list_streets(session: AsyncSession) -> Sequence[Street]:
@@ -60,10 +62,11 @@ async def resolve_street_names(
     return list(dict.fromkeys(streets))
 
 
-async def find_nearest_street(session: AsyncSession, lat: float, lng: float) -> Street | None:
-    """Return the nearest street within NEAREST_STREET_RADIUS_METERS."""
-    lat_margin = NEAREST_STREET_RADIUS_METERS / METERS_PER_LATITUDE_DEGREE
-    lng_margin = NEAREST_STREET_RADIUS_METERS / get_meters_per_longitude_degree(lat)
+async def find_street_within(
+    session: AsyncSession, lat: float, lng: float, radius_meters: float
+) -> Street | None:
+    lat_margin = radius_meters / METERS_PER_LATITUDE_DEGREE
+    lng_margin = radius_meters / get_meters_per_longitude_degree(lat)
     candidates = await session.scalars(
         select(Street)
         .where(
@@ -79,10 +82,16 @@ async def find_nearest_street(session: AsyncSession, lat: float, lng: float) -> 
         for street in candidates
         if street.geometry
     }
-    nearby_streets = [
-        street for street, distance in distances.items() if distance <= NEAREST_STREET_RADIUS_METERS
-    ]
+    nearby_streets = [street for street, distance in distances.items() if distance <= radius_meters]
     return min(nearby_streets, key=lambda street: distances[street], default=None)
+
+
+async def find_nearest_street(session: AsyncSession, lat: float, lng: float) -> Street | None:
+    """Return the nearest street within NEAREST_STREET_RADIUS_METERS."""
+    for radius_meters in (FIRST_RADIUS_METERS, NEAREST_STREET_RADIUS_METERS):
+        if street := await find_street_within(session, lat, lng, radius_meters):
+            return street
+    return None
 
 
 async def check_unique_name(session: AsyncSession, name: str, street: Street | None = None) -> None:

@@ -9,7 +9,7 @@ from tilia.core.install_id import find_repeated_request
 from tilia.core.language import LocalizedText
 from tilia.core.pagination import PageRequest, fetch_page
 from tilia.core.rate_limit import RateLimit, consume_rate_limit
-from tilia.core.search import build_search_filter
+from tilia.core.search import build_word_filter
 from tilia.district.service import get_district
 from tilia.mail.service import enqueue_mail
 from tilia.suggestions.errors import SuggestionLimitError
@@ -63,9 +63,7 @@ async def create_suggestion(
 async def list_suggestions(
     session: AsyncSession, page: PageRequest, query: str | None, status: SuggestionStatus | None
 ) -> tuple[Sequence[Suggestion], str | None]:
-    statement = select(Suggestion).where(
-        build_search_filter(query, Suggestion.text, Suggestion.email)
-    )
+    statement = select(Suggestion).where(build_word_filter(query, Suggestion.search_text))
     if status:
         statement = statement.where(Suggestion.status == status)
     return await fetch_page(session, statement, page, [Suggestion.created_at, Suggestion.id])

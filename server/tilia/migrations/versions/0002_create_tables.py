@@ -109,6 +109,15 @@ def upgrade() -> None:
         sa.Column("description", sa.Text(), nullable=False),
         sa.Column("image_url", sa.Text(), nullable=True),
         sa.Column("image_description", sa.Text(), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(regexp_replace(pg_catalog.normalize(coalesce(title, '') || ' ' || coalesce(venue_name, ''), 'NFKD'), '[\\u0300-\\u036f]', '', 'g') COLLATE \"cs-CZ-x-icu\")",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("is_draft", sa.Boolean(), nullable=False),
         sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("notify_residents", sa.Boolean(), nullable=False),
@@ -119,6 +128,14 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
     )
     op.create_index(op.f("ix_events_ends_at"), "events", ["ends_at"], unique=False)
+    op.create_index(
+        op.f("ix_events_search_text"),
+        "events",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
     op.create_index(op.f("ix_events_starts_at_id"), "events", ["starts_at", "id"], unique=False)
     op.create_table(
         "feeds",
@@ -233,6 +250,15 @@ def upgrade() -> None:
         sa.Column("source_url", sa.Text(), nullable=True),
         sa.Column("image_url", sa.Text(), nullable=True),
         sa.Column("image_description", sa.Text(), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(regexp_replace(pg_catalog.normalize(coalesce(title, ''), 'NFKD'), '[\\u0300-\\u036f]', '', 'g') COLLATE \"cs-CZ-x-icu\")",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("is_draft", sa.Boolean(), nullable=False),
         sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("notify_residents", sa.Boolean(), nullable=False),
@@ -243,6 +269,14 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_news_items_published_at_id"), "news_items", ["published_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_news_items_search_text"),
+        "news_items",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_index(
         op.f("ix_news_items_source_published_at_id"),
@@ -393,6 +427,15 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("rejection_reason", sa.Text(), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(regexp_replace(pg_catalog.normalize(coalesce(name, '') || ' ' || coalesce(description, ''), 'NFKD'), '[\\u0300-\\u036f]', '', 'g') COLLATE \"cs-CZ-x-icu\")",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("install_hash", sa.Text(), nullable=True),
         sa.Column("idempotency_key", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -403,6 +446,14 @@ def upgrade() -> None:
             "idempotency_key",
             name=op.f("uq_shared_places_install_hash_idempotency_key"),
         ),
+    )
+    op.create_index(
+        op.f("ix_shared_places_search_text"),
+        "shared_places",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_index(
         op.f("ix_shared_places_status_created_at_id"),
@@ -447,6 +498,15 @@ def upgrade() -> None:
         sa.Column("min_lat", sa.Double(), nullable=True),
         sa.Column("max_lng", sa.Double(), nullable=True),
         sa.Column("max_lat", sa.Double(), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(regexp_replace(pg_catalog.normalize(coalesce(name, ''), 'NFKD'), '[\\u0300-\\u036f]', '', 'g') COLLATE \"cs-CZ-x-icu\")",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
@@ -454,7 +514,21 @@ def upgrade() -> None:
         sa.UniqueConstraint("name", name=op.f("uq_streets_name")),
     )
     op.create_index(
+        op.f("ix_streets_min_lat_max_lat_min_lng_max_lng"),
+        "streets",
+        ["min_lat", "max_lat", "min_lng", "max_lng"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_streets_normalized_name"), "streets", ["normalized_name"], unique=False
+    )
+    op.create_index(
+        op.f("ix_streets_search_text"),
+        "streets",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
         "subscriptions",
@@ -474,6 +548,15 @@ def upgrade() -> None:
             sa.Enum("new", "handled", name="suggestionstatus", native_enum=False, length=40),
             nullable=False,
         ),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(regexp_replace(pg_catalog.normalize(coalesce(text, '') || ' ' || coalesce(email, ''), 'NFKD'), '[\\u0300-\\u036f]', '', 'g') COLLATE \"cs-CZ-x-icu\")",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("install_hash", sa.Text(), nullable=True),
         sa.Column("idempotency_key", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -489,6 +572,14 @@ def upgrade() -> None:
         op.f("ix_suggestions_created_at_id"), "suggestions", ["created_at", "id"], unique=False
     )
     op.create_index(op.f("ix_suggestions_email"), "suggestions", ["email"], unique=False)
+    op.create_index(
+        op.f("ix_suggestions_search_text"),
+        "suggestions",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
     op.create_table(
         "weather_days",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -563,6 +654,15 @@ def upgrade() -> None:
         sa.Column("row_id", sa.Uuid(), nullable=True),
         sa.Column("label", sa.Text(), nullable=True),
         sa.Column("changed_fields", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(regexp_replace(pg_catalog.normalize(coalesce(label, ''), 'NFKD'), '[\\u0300-\\u036f]', '', 'g') COLLATE \"cs-CZ-x-icu\")",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -573,6 +673,15 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_audit_entries_created_at_id"), "audit_entries", ["created_at", "id"], unique=False
     )
+    op.create_index(
+        op.f("ix_audit_entries_search_text"),
+        "audit_entries",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(op.f("ix_audit_entries_staff_id"), "audit_entries", ["staff_id"], unique=False)
     op.create_table(
         "cleaning_slots",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -724,6 +833,15 @@ def upgrade() -> None:
         sa.Column("posted_at", sa.Date(), nullable=False),
         sa.Column("remove_at", sa.Date(), nullable=True),
         sa.Column("source_url", sa.Text(), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(regexp_replace(pg_catalog.normalize(coalesce(title, '') || ' ' || coalesce(reference_number, ''), 'NFKD'), '[\\u0300-\\u036f]', '', 'g') COLLATE \"cs-CZ-x-icu\")",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("is_draft", sa.Boolean(), nullable=False),
         sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("notify_residents", sa.Boolean(), nullable=False),
@@ -739,6 +857,14 @@ def upgrade() -> None:
     op.create_index(op.f("ix_notices_department_id"), "notices", ["department_id"], unique=False)
     op.create_index(op.f("ix_notices_posted_at"), "notices", ["posted_at"], unique=False)
     op.create_index(op.f("ix_notices_remove_at"), "notices", ["remove_at"], unique=False)
+    op.create_index(
+        op.f("ix_notices_search_text"),
+        "notices",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
     op.create_table(
         "officer_area_streets",
         sa.Column("officer_area_id", sa.Uuid(), nullable=False),
@@ -827,6 +953,15 @@ def upgrade() -> None:
         sa.Column("photo_url", sa.Text(), nullable=True),
         sa.Column("valid_from", sa.DateTime(timezone=True), nullable=True),
         sa.Column("valid_to", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(regexp_replace(pg_catalog.normalize(coalesce(name, '') || ' ' || coalesce(address, ''), 'NFKD'), '[\\u0300-\\u036f]', '', 'g') COLLATE \"cs-CZ-x-icu\")",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("shared_place_id", sa.Uuid(), nullable=True),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -841,6 +976,14 @@ def upgrade() -> None:
         sa.UniqueConstraint("shared_place_id", name=op.f("uq_places_shared_place_id")),
     )
     op.create_index(op.f("ix_places_name_id"), "places", ["name", "id"], unique=False)
+    op.create_index(
+        op.f("ix_places_search_text"),
+        "places",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
     op.create_index(op.f("ix_places_type_valid_to"), "places", ["type", "valid_to"], unique=False)
     op.create_table(
         "reports",
