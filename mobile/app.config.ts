@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 import {
   type ConfigPlugin,
+  withAndroidManifest,
   withEntitlementsPlist,
   withGradleProperties,
 } from 'expo/config-plugins';
@@ -23,6 +24,23 @@ const withLargerAsyncStorage: ConfigPlugin = (config) =>
     );
     gradleConfig.modResults = [...otherItems, { type: 'property', key, value: '50' }];
     return gradleConfig;
+  });
+
+/** expo-image-picker refuses to open the camera without this permission up to Android 9. */
+const withLegacyStoragePermission: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (manifestConfig) => {
+    const { manifest } = manifestConfig.modResults;
+    const name = 'android.permission.WRITE_EXTERNAL_STORAGE';
+    const otherPermissions = (manifest['uses-permission'] ?? []).filter(
+      (permission) => permission.$['android:name'] !== name,
+    );
+    const attributes = {
+      'android:name': name,
+      'android:maxSdkVersion': '28',
+      'tools:replace': 'android:maxSdkVersion',
+    };
+    manifest['uses-permission'] = [...otherPermissions, { $: attributes }];
+    return manifestConfig;
   });
 
 /** expo-notifications adds the remote push entitlement, but all notifications here are local. */
@@ -106,7 +124,6 @@ const config: ExpoConfig = {
       'RECORD_AUDIO',
       'SYSTEM_ALERT_WINDOW',
       'WRITE_CALENDAR',
-      'WRITE_EXTERNAL_STORAGE',
     ].map((name) => `android.permission.${name}`),
   },
   plugins: [
@@ -140,4 +157,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withoutRemotePush(withLargerAsyncStorage(config));
+export default withoutRemotePush(withLegacyStoragePermission(withLargerAsyncStorage(config)));

@@ -36,6 +36,7 @@ function createProject(platform) {
     ],
     setupFilesAfterEnv: ['<rootDir>/tests/support/configureTests.js'],
     setupFiles: [
+      '<rootDir>/tests/support/limitToHermes.js',
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/tests/support/mockNativeModules.js',
     ],

@@ -29,6 +29,8 @@ const ANDROID_PERMISSIONS = [
   'RECEIVE_BOOT_COMPLETED',
   'VIBRATE',
   'WAKE_LOCK',
+  // For the camera, and declared only up to Android 9.
+  'WRITE_EXTERNAL_STORAGE',
 ];
 
 type XmlElement = { $: Record<string, string> };

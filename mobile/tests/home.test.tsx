@@ -168,3 +168,21 @@ test('the language setting applies at once and survives a restart', async () => 
 
   expect(await screen.findByText('Nejbližší akce')).toBeOnTheScreen();
 });
+
+test('an alert that the office withdraws leaves an open Home within a minute', async () => {
+  const values = {
+    title: 'No water',
+    body: 'Use the tanker.',
+    validTo: new Date(Date.now() + HOUR_MS),
+  };
+  const { id } = await runServerCommand('create_alert', values);
+  const intervalSpy = jest.spyOn(globalThis, 'setInterval');
+  await renderApp();
+  await screen.findByText('No water');
+  await runServerCommand('delete_alert', { id });
+  const [pollHome] = intervalSpy.mock.calls.findLast(([, delayMs]) => delayMs === 60_000)!;
+
+  pollHome();
+
+  await waitFor(() => expect(screen.queryByText('No water')).toBeNull());
+});

@@ -1,12 +1,13 @@
-import { AxiosError, type AxiosResponse } from 'axios';
+import axios, { AxiosError, type AxiosResponse, getAdapter } from 'axios';
 import i18next from 'i18next';
 
 import { useConnectionStore } from '../storage/connectionStore';
 import { useSettingsStore } from '../storage/settingsStore';
 import { isUnreachableError } from './errors';
 import { client } from './generated/client.gen';
+import { addStallTimeout } from './stallTimeout';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const sendRequest = addStallTimeout(getAdapter(axios.defaults.adapter));
 
 let apiUrl = '';
 
@@ -31,11 +32,10 @@ function recordUnreachableServer(error: unknown): never {
   throw error;
 }
 
-client.setConfig({ timeout: REQUEST_TIMEOUT_MS });
-
 // Set per request: the generated query keys contain the client's `baseURL`, and are persisted.
 client.instance.interceptors.request.use((config) => {
   config.baseURL = apiUrl;
+  config.adapter = sendRequest;
   config.headers.set('Accept-Language', i18next.language);
   config.headers.set('X-Install-Id', useSettingsStore.getState().installId);
   return config;

@@ -29,7 +29,8 @@ export function ScreenTitle({
   );
 
   return (
-    <AppText ref={titleRef} role="heading" variant={variant} isCentered={isCentered}>
+    // Android moves the focus only to a focusable view, which `accessible` makes of a text.
+    <AppText ref={titleRef} accessible role="heading" variant={variant} isCentered={isCentered}>
       {title}
     </AppText>
   );

@@ -1,8 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { SlideInDown } from 'react-native-reanimated';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, RADIUS, SCRIM_COLOR, SPACING } from '../theme';
@@ -31,6 +32,8 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  // A notification's tap can open another screen, which an open modal would cover.
+  const isScreenFocused = useIsFocused();
 
   return (
     <Modal
@@ -39,7 +42,7 @@ export function Sheet({
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      visible={isOpen}
+      visible={isOpen && isScreenFocused}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
@@ -53,7 +56,7 @@ export function Sheet({
           style={StyleSheet.absoluteFill}
         />
         <Animated.View
-          entering={SlideInDown.duration(220)}
+          entering={FadeInDown.duration(220)}
           onAccessibilityEscape={onClose}
           style={[styles.sheet, { paddingBottom: bottom }, !isScrollable && styles.fill]}
         >

@@ -5,7 +5,7 @@ import { getProblem } from '../api/errors';
 import { createReport, type ReportRead, type ReportUpload } from '../api/generated';
 import { zReportRead } from '../api/generated/zod.gen';
 import { cacheOwnReport } from '../api/reportQueries';
-import { sendUpload } from '../api/upload';
+import { createUploadOptions } from '../api/upload';
 import {
   deleteLocalReport,
   findLocalReport,
@@ -45,17 +45,11 @@ async function uploadReport({ localId, draft }: LocalReport): Promise<ReportRead
   const setProgress = (progress: number): void =>
     useUploadStore.setState({ upload: { localId, progress } });
   setProgress(0);
-  const { data } = await sendUpload(
-    'photos',
-    draft.photoPaths,
-    (options) =>
-      createReport({
-        ...options,
-        body: buildRequestBody(draft),
-        headers: { 'Idempotency-Key': localId },
-      }),
-    setProgress,
-  );
+  const { data } = await createReport({
+    ...createUploadOptions('photos', draft.photoPaths, setProgress),
+    body: buildRequestBody(draft),
+    headers: { 'Idempotency-Key': localId },
+  });
   // The only copy is deleted next, so a 2xx from anything but the API must not count.
   return zReportRead.parse(data);
 }

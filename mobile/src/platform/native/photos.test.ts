@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
 import { createNativePhotos } from './photos';
@@ -46,6 +47,16 @@ test('photos become JPEG files with a longest side of at most 1600 pixels', asyn
     '1200x1600.jpeg',
     '800x600.jpeg',
   ]);
+});
+
+test('the picker’s copy of the original is deleted', async () => {
+  const original = new File(Paths.cache, 'original.heic');
+  original.write('pixels and GPS tags');
+  picker.launchImageLibraryAsync.mockResolvedValue(createPickerResult(original.uri));
+
+  await photos.choosePhotos(1);
+
+  expect(original.exists).toBe(false);
 });
 
 test('a cancelled picker yields no photos', async () => {

@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -5,6 +6,7 @@ import { MAX_PHOTO_SIDE_PIXELS, type PhotosAdapter } from '../photos';
 
 const JPEG_QUALITY = 0.75;
 
+/** Encodes the pixels anew, so the result has no EXIF or GPS data. */
 async function compressPhoto(uri: string): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   // The decoded image is upright, whereas the picker can report a size of 0 or an unrotated one.
@@ -19,10 +21,20 @@ async function compressPhoto(uri: string): Promise<string> {
   return result.uri;
 }
 
+/** The picker copies the original, with its GPS tags and several megabytes, to the app's cache. */
+function deletePickerCopy(uri: string): void {
+  if (!uri.startsWith(Paths.cache.uri)) return;
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}
+
 async function compressAssets(result: ImagePicker.ImagePickerResult): Promise<string[]> {
   const uris = [];
   // One at a time: several decoded camera images can exhaust a cheap phone's memory.
-  for (const asset of result.assets ?? []) uris.push(await compressPhoto(asset.uri));
+  for (const { uri } of result.assets ?? []) {
+    uris.push(await compressPhoto(uri));
+    deletePickerCopy(uri);
+  }
   return uris;
 }
 

@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AlertRead } from '../../api/generated';
-import { getAlertOptions, getHomeOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { getHomeOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { useAlert } from '../../api/homeQueries';
 import { SEVERITY_APPEARANCE } from '../../components/AlertBanners';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
@@ -76,7 +77,7 @@ export function AlertDetailScreen({ route }: StaticScreenProps<{ id: string }>):
   const { t } = useTranslation();
   const { id } = route.params;
   const alertQuery = withListFallback(
-    useQuery(getAlertOptions({ path: { alert_id: id } })),
+    useAlert(id),
     useQuery({ ...getHomeOptions(), select: (home) => home.alerts ?? [] }),
     id,
   );

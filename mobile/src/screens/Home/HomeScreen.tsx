@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getHomeOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { useHome } from '../../api/homeQueries';
 import { useNow } from '../../components/hooks/useNow';
 import { IconButton } from '../../components/IconButton';
 import { InboxButton } from '../../components/InboxButton';
@@ -32,7 +31,7 @@ export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
   const districtName = useDistrictStore((district) => district.name);
-  const homeQuery = useQuery(getHomeOptions());
+  const homeQuery = useHome();
   const servedDistrict = homeQuery.data?.district;
 
   useEffect(() => {

@@ -12,7 +12,7 @@ import {
   listPlacesOptions,
 } from '../../api/generated/@tanstack/react-query.gen';
 import { persistQuery, queryClient } from '../../api/queryClient';
-import { sendUpload } from '../../api/upload';
+import { createUploadOptions } from '../../api/upload';
 import { useSharedPlaceDraftStore } from '../../storage/sharedPlaceDraftStore';
 
 /** Shows a write at once, also when the refetch that follows it fails. */
@@ -31,9 +31,11 @@ export async function sendSharedPlace(body: Omit<SharedPlaceForm, 'photo'>): Pro
   const idempotencyKey = draft.idempotencyKey ?? randomUUID();
   useSharedPlaceDraftStore.setState({ idempotencyKey });
   const headers = { 'Idempotency-Key': idempotencyKey };
-  const { data: place } = await sendUpload('photo', draft.photoPaths, (options) =>
-    createSharedPlace({ ...options, body, headers }),
-  );
+  const { data: place } = await createSharedPlace({
+    ...createUploadOptions('photo', draft.photoPaths),
+    body,
+    headers,
+  });
   updateOwnPlaces((items) => [place, ...items.filter(({ id }) => id !== place.id)]);
 }
 
