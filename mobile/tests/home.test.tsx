@@ -163,7 +163,7 @@ test('the language setting applies at once and survives a restart', async () => 
   await renderApp({ path: 'display' });
 
   await pressControl('Čeština', 'radio');
-  await screen.findByRole('heading', { name: 'Velikost textu' });
+  await screen.findByRole('heading', { name: 'Velikost písma' });
   await restartApp();
 
   expect(await screen.findByText('Nejbližší akce')).toBeOnTheScreen();

@@ -36,6 +36,14 @@ async function takePhoto() {
   await screen.findByRole('button', { name: 'Remove photo 1' });
 }
 
+/** Returns the function that ends the photo's compression. */
+async function startSlowPhoto() {
+  let resolvePhoto!: (uris: string[]) => void;
+  device.photos.cameraResult = new Promise((resolve) => (resolvePhoto = resolve));
+  await pressControl('Take photo');
+  return () => resolvePhoto([SAMPLE_PHOTO_URI]);
+}
+
 async function sendReport() {
   await pressControl('Send report');
   await screen.findByRole('heading', { name: 'Report sent' });
@@ -135,6 +143,29 @@ test('the draft and the photo are restored after the app is killed behind the ca
   expect(screen.getByLabelText('What is wrong?')).toHaveDisplayValue(DESCRIPTION);
   expect(screen.getByLabelText('Address')).toHaveDisplayValue('Lipová 14');
   expect(screen.getByRole('radio', { name: 'Lighting' })).toBeChecked();
+});
+
+test('a report cannot be sent while its photo is being compressed', async () => {
+  await openForm();
+  await fillForm();
+
+  await startSlowPhoto();
+
+  expect(screen.getByRole('button', { name: 'Send report' })).toBeDisabled();
+});
+
+test('a photo that is ready only after the user has left joins the draft', async () => {
+  await openForm();
+  await fillForm();
+  const finishPhoto = await startSlowPhoto();
+  await pressControl('Back');
+
+  finishPhoto();
+  await waitFor(() => expect(device.screenReader.announcements).toContain('Photo added'));
+  openPath('report-fault');
+
+  expect(await screen.findByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('What is wrong?')).toHaveDisplayValue(DESCRIPTION);
 });
 
 test('an incomplete form names each problem and sends nothing', async () => {

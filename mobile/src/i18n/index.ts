@@ -9,6 +9,7 @@ import { useEffect } from 'react';
 import { initReactI18next } from 'react-i18next';
 
 import { useSettingsStore } from '../storage/settingsStore';
+import { prefixCzechAt, prefixCzechOf } from './czechPrepositions';
 import * as messagesByArea from './messages';
 
 export type Language = 'en' | 'cs';
@@ -44,6 +45,9 @@ void i18next.use(initReactI18next).init({
   // React Native renders strings as text, never as markup.
   interpolation: { escapeValue: false },
 });
+// Used in messages as {{time, czechAt}} and {{total, czechOf}}.
+i18next.services.formatter?.add('czechAt', prefixCzechAt);
+i18next.services.formatter?.add('czechOf', prefixCzechOf);
 
 export function getLanguage(): Language {
   return i18next.language === 'cs' ? 'cs' : 'en';

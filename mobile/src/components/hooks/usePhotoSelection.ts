@@ -11,6 +11,8 @@ export type PhotoSelectionProps = {
   onChange: (photoPaths: string[]) => void;
   /** Awaited before a picker opens, because Android can end the app while it is open. */
   onBeforePick?: () => Promise<unknown>;
+  /** While busy, the form must not be sent or discarded: `onChange` is still to come. */
+  onBusyChange: (isBusy: boolean) => void;
 };
 
 type PhotoSelection = {
@@ -22,7 +24,7 @@ type PhotoSelection = {
 };
 
 export function usePhotoSelection(props: PhotoSelectionProps): PhotoSelection {
-  const { photoPaths, maxCount, onChange, onBeforePick } = props;
+  const { photoPaths, maxCount, onChange, onBeforePick, onBusyChange } = props;
   const { t } = useTranslation();
   const { files, photos, screenReader } = getPlatformAdapters();
   const [isBusy, setIsBusy] = useState(false);
@@ -43,6 +45,7 @@ export function usePhotoSelection(props: PhotoSelectionProps): PhotoSelection {
 
   async function runPicker(openPicker: () => Promise<string[] | 'denied'>): Promise<void> {
     setIsBusy(true);
+    onBusyChange(true);
     try {
       await onBeforePick?.();
       const result = await openPicker();
@@ -52,6 +55,7 @@ export function usePhotoSelection(props: PhotoSelectionProps): PhotoSelection {
       showFailure();
     } finally {
       setIsBusy(false);
+      onBusyChange(false);
     }
   }
 

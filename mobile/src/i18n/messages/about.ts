@@ -50,11 +50,11 @@ export const about = defineMessages({
         },
         display: {
           title: 'Text and contrast',
-          text: 'Text follows your phone’s size and grows up to 200 %. The More tab has text size, high contrast and a dark theme. Colour is never the only signal.',
+          text: 'Text follows your phone’s size and grows up to 200%. The More tab has text size, high contrast and a dark theme. Colour is never the only signal.',
         },
         map: {
           title: 'Without the map',
-          text: 'Every place on the map is also in a list. To report a fault, you can type an address in place of using the map or your location.',
+          text: 'Every place on the map is also in a list. To report a fault, you can type an address instead of using the map or your location.',
         },
         limits: {
           title: 'Known limits',
@@ -76,7 +76,7 @@ export const about = defineMessages({
       sections: {
         account: {
           title: 'Bez účtu a bez sledování',
-          text: 'Aplikace nemá přihlašování, reklamy ani analytiku. Díky náhodnému identifikátoru vám úřad může ukázat vaše hlášení a objednání.',
+          text: 'Aplikace nemá přihlašování, reklamy ani analytiku. Díky náhodnému identifikátoru vám úřad může ukázat vaše hlášení a rezervace.',
         },
         phone: {
           title: 'Co zůstává v telefonu',
@@ -84,15 +84,15 @@ export const about = defineMessages({
         },
         office: {
           title: 'Co dostává úřad',
-          text: 'To, co odešlete v objednání, hlášení závady, sdíleném místě nebo námětu, a kvůli oznámením také vaši ulici a témata. Ostatní vidí jen kategorii, polohu a stav hlášení a sdílené místo až po schválení.',
+          text: 'To, co odešlete v rezervaci, hlášení závady, sdíleném místě nebo námětu, a kvůli oznámením také vaši ulici a témata. Z hlášení vidí ostatní jen kategorii, polohu a stav. Sdílené místo uvidí až po schválení.',
         },
         permissions: {
-          title: 'Poloha a fotografie',
-          text: 'Obojí je dobrovolné a použije se, jen když o to požádáte. Fotografie ukládáme bez skrytých údajů o poloze a fotoaparátu. Mapu dodává Apple nebo Google a vidí, kterou oblast si prohlížíte.',
+          title: 'Poloha a fotky',
+          text: 'Obojí je dobrovolné a použije se, jen když o to požádáte. Fotky ukládáme bez skrytých údajů o poloze a fotoaparátu. Poskytovatel mapy (Apple nebo Google) vidí, kterou oblast si prohlížíte.',
         },
         retention: {
-          title: 'Jak dlouho údaje máme',
-          text: 'Z proběhlých objednání, uzavřených hlášení a námětů se jména a kontakty mažou automaticky. Po kolika dnech, uvidíte v části „Moje údaje“.',
+          title: 'Jak dlouho údaje uchováváme',
+          text: 'Z proběhlých rezervací, uzavřených hlášení a námětů se jména a kontakty mažou automaticky. Lhůtu najdete v části „Moje údaje“.',
         },
         rights: {
           title: 'Vaše práva',
@@ -103,8 +103,8 @@ export const about = defineMessages({
     accessibility: {
       title: 'Přístupnost',
       subtitle: 'Čtečky a velké písmo',
-      reportBarrier: 'Nahlásit překážku',
-      reportBarrierHint: 'Napište nám, co nešlo použít',
+      reportBarrier: 'Nahlásit bariéru',
+      reportBarrierHint: 'Napište nám, co se vám nepodařilo použít',
       sections: {
         screenReader: {
           title: 'Čtečky obrazovky',

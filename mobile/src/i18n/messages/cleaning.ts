@@ -26,7 +26,7 @@ export const cleaning = defineMessages({
   },
   cs: {
     title: 'Blokové čištění',
-    prompt: 'Ukážeme vám, kdy se čistí, a připomeneme, že máte přeparkovat.',
+    prompt: 'Ukážeme vám, kdy se bude čistit, a připomeneme, že máte přeparkovat.',
     next: 'Nejbližší čištění',
     later: 'Další termíny',
     inDays_one: 'Za {{count}} den',
@@ -36,10 +36,10 @@ export const cleaning = defineMessages({
     fromTime: 'od {{time}}',
     untilTime: 'do {{time}}',
     duringDay: 'během dne',
-    alwaysRemind: 'Vždy připomínat moji ulici',
-    alwaysRemindHint: 'Večer před každým termínem',
+    alwaysRemind: 'Připomínat každé čištění mé ulice',
+    alwaysRemindHint: 'Vždy večer předem',
     emptyTitle: 'Žádné čištění není v plánu',
-    emptyMessage: 'Pro ulici {{street}} úřad další termíny nezveřejnil.',
+    emptyMessage: 'Pro tuto ulici úřad další termíny nezveřejnil.',
     banner: {
       title: 'Přeparkujte: {{deadline}}',
       started: 'Vaše ulice se dnes čistí',

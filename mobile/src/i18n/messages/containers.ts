@@ -12,7 +12,7 @@ export const containers = defineMessages({
   },
   cs: {
     title: 'Kontejnery',
-    search: 'Ulice či odpad',
+    search: 'Ulice nebo odpad',
     nearUser: 'Poblíž mě',
     inPlace: 'Právě přistaven',
     emptyTitle: 'Žádné kontejnery v plánu',

@@ -34,9 +34,9 @@ export const documents = defineMessages({
     pageCount_one: '{{count}} strana',
     pageCount_few: '{{count}} strany',
     pageCount_other: '{{count}} stran',
-    pageOf: 'Strana {{pageNumber}} z {{pageCount}}',
+    pageOf: 'Strana {{pageNumber}} {{pageCount, czechOf}}',
     downloading: 'Stahování',
-    progress: '{{percent}} % z {{size}}',
+    progress: '{{percent}} % {{size, czechOf}}',
     cancelDownload: 'Zrušit stahování',
     shareFailed: 'Soubor se nepodařilo sdílet.',
     readAsText: 'Číst jako text',
@@ -48,14 +48,14 @@ export const documents = defineMessages({
     failures: {
       offline: {
         title: 'Jste offline',
-        message: 'Tento dokument zatím v telefonu nemáte. Ke stažení se připojte k internetu.',
+        message: 'Tento dokument zatím v telefonu nemáte. Stáhnete si ho, až budete online.',
       },
       interrupted: {
         title: 'Stahování se nedokončilo',
         message: 'Stahování se přerušilo. Zkontrolujte připojení a volné místo a zkuste to znovu.',
       },
       unreadable: {
-        title: 'PDF nejde zobrazit',
+        title: 'PDF se nepodařilo zobrazit',
         message: 'Zkuste to znovu, přečtěte si ho jako text nebo ho sdílejte do jiné aplikace.',
       },
     },

@@ -14,7 +14,7 @@ export const home = defineMessages({
       report: { title: 'Report', label: 'Report a fault' },
       book: { title: 'Book', label: 'Book a visit' },
       waste: { title: 'Waste', label: 'Waste collection points' },
-      notices: { title: 'Notices', label: 'Notices of the office' },
+      notices: { title: 'Notices', label: 'Notices from the office' },
     },
   },
   cs: {
@@ -29,7 +29,7 @@ export const home = defineMessages({
     shortcuts: {
       report: { title: 'Nahlásit', label: 'Nahlásit závadu' },
       book: { title: 'Objednat', label: 'Objednat se na úřad' },
-      waste: { title: 'Odpad', label: 'Odpad, sběrná místa' },
+      waste: { title: 'Odpad', label: 'Odpad, stanoviště tříděného odpadu' },
       notices: { title: 'Deska', label: 'Úřední deska' },
     },
   },

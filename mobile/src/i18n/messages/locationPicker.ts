@@ -23,7 +23,7 @@ export const locationPicker = defineMessages({
   },
   cs: {
     label: 'Kde to je?',
-    useGps: 'Použít mou polohu',
+    useGps: 'Použít moji polohu',
     usePin: 'Vybrat na mapě',
     useAddress: 'Napsat adresu',
     near: 'Poblíž: {{street}}',

@@ -45,7 +45,7 @@ export const myData = defineMessages({
     unsentReports: 'Neodeslaná hlášení',
     officeTitle: 'Na úřadě',
     office: {
-      appointments: 'Objednání',
+      appointments: 'Rezervace',
       reports: 'Hlášení závad',
       followedReportIds: 'Sledovaná hlášení',
       sharedPlaces: 'Sdílená místa',
@@ -63,7 +63,7 @@ export const myData = defineMessages({
     privacy: 'Jak s údaji zacházíme',
     confirmTitle: 'Vymazat všechny vaše údaje?',
     confirmMessage:
-      'Budoucí objednání se zruší. Smaže se deník, zprávy, neodeslaná hlášení, sdílená místa i kontaktní údaje. Odeslaná hlášení úřadu zůstanou, ale bez vašeho kontaktu. Tento krok nelze vrátit.',
+      'Nadcházející rezervace se zruší. Smaže se deník, zprávy, neodeslaná hlášení, sdílená místa i kontaktní údaje. Odeslaná hlášení zůstanou na úřadě, ale bez vašeho kontaktu. Tento krok nelze vrátit.',
     confirmAction: 'Vymazat vše',
     erased: 'Vaše údaje byly vymazány',
   },

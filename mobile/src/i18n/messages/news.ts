@@ -15,6 +15,6 @@ export const news = defineMessages({
     sources: { district: 'Městská část', organisation: 'Organizace', other: 'Ostatní' },
     emptyTitle: 'Zatím žádné aktuality',
     emptyMessage: 'Tady se objeví novinky z městské části.',
-    readAtSource: 'Přečíst u zdroje',
+    readAtSource: 'Přečíst na původním webu',
   },
 });

@@ -42,7 +42,7 @@ export const notices = defineMessages({
     original: 'Dokument na webu',
     opensElsewhere: 'Otevře se v jiné aplikaci',
     emptyTitle: 'Nic není vyvěšeno',
-    emptyMessage: 'Tady najdete úřední rozhodnutí a oznámení.',
+    emptyMessage: 'Tady najdete úřední rozhodnutí a vyhlášky.',
     checkAgain: 'Načíst znovu',
   },
 });

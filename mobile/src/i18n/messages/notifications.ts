@@ -61,10 +61,10 @@ export const notifications = defineMessages({
     summary_few: '{{count}} nové zprávy',
     summary_other: '{{count}} nových zpráv',
     deliveryNote:
-      'Zprávy o vašich hlášeních, místech a objednáních chodí vždy. Když je aplikace zavřená, může se každá zpráva zpozdit i o hodiny, proto na ni v nouzi nespoléhejte jako na jediný zdroj.',
+      'Zprávy o vašich hlášeních, místech a rezervacích chodí vždy. Když je aplikace zavřená, může se každá zpráva zpozdit i o hodiny. V nouzi proto nespoléhejte jen na aplikaci.',
     streetTitle: 'Kde bydlíte',
     streetNote:
-      'S uloženou ulicí dostanete změny jejího čištění a jen výstrahy, které se jí týkají. Bez ní dostanete všechny výstrahy.',
+      'Když si uložíte ulici, dáme vám vědět o změnách jejího čištění a pošleme jen výstrahy, které se jí týkají. Jinak dostanete všechny výstrahy.',
     permission: {
       undetermined: {
         title: 'Oznámení nejsou zapnutá',

@@ -19,7 +19,7 @@ export const search = defineMessages({
     },
     screens: {
       report: { title: 'Report a fault', keywords: 'problem broken lamp light bench pothole mess' },
-      booking: { title: 'Book an appointment', keywords: 'counter visit reservation office' },
+      booking: { title: 'Book a visit', keywords: 'counter appointment reservation office' },
       cleaning: { title: 'Street cleaning', keywords: 'block sweeping parking car towing' },
       containers: { title: 'Large containers', keywords: 'bulky waste rubbish skip branches' },
       guides: { title: 'Life situations', keywords: 'guides how to help forms' },

@@ -33,8 +33,8 @@ export const streets = defineMessages({
     promptTitle: 'Která ulice je ta vaše?',
     save: 'Uložit jako moji ulici',
     saved: 'Vaše ulice je teď {{street}}',
-    forget: 'Zapomenout moji ulici',
-    unlisted: 'V seznamu ulic už není. Vyberte ji prosím znovu.',
+    forget: 'Odebrat moji ulici',
+    unlisted: 'V seznamu ulic už není. Vyberte prosím jinou.',
     useLocation: 'Použít moji polohu',
     locating: 'Hledáme vaši ulici…',
     locationFailures: {

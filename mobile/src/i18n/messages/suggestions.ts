@@ -17,11 +17,11 @@ export const suggestions = defineMessages({
     title: 'Námět',
     introduction: 'Co by vám v aplikaci pomohlo? Váš nápad dostane úřad městské části.',
     text: 'Váš námět',
-    email: 'E-mail (nepovinný)',
+    email: 'E-mail (nepovinné)',
     emailHint: 'Jen pokud chcete odpověď.',
     send: 'Odeslat námět',
     sent: 'Děkujeme. Váš námět jsme odeslali.',
-    faultTitle: 'Něco je venku rozbité?',
+    faultTitle: 'Je venku něco rozbité?',
     faultMessage: 'Nahlaste raději závadu.',
   },
 });

@@ -10,7 +10,7 @@ export const welcome = defineMessages({
   },
   cs: {
     title: '{{district}} vás vítá',
-    message: 'Vyberte svou ulici a o čem chcete vědět. Obojí můžete později změnit.',
+    message: 'Vyberte svou ulici a témata, která vás zajímají. Obojí můžete později změnit.',
     topicsTitle: 'Co vás zajímá',
     continue: 'Pokračovat',
     skip: 'Přeskočit',

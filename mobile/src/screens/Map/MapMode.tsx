@@ -11,6 +11,7 @@ import type { Origin } from '../../components/hooks/useOrigin';
 import { IconButton } from '../../components/IconButton';
 import { LocationFailureBanner } from '../../components/map/LocationFailureBanner';
 import { FLOATING_SHADOW } from '../../components/map/MapPins';
+import { HiddenScreenTitle } from '../../components/ScreenTitle';
 import { useDistrictStore } from '../../storage/districtStore';
 import { createStyles, MIN_TARGET_SIZE, RADIUS, SPACING, useTheme } from '../../theme';
 import { DISTRICT_ZOOM, STREET_ZOOM } from '../../utils/mapRegion';
@@ -65,6 +66,7 @@ export function MapMode(props: MapModeProps): ReactElement {
         onSelect={onSelect}
       />
       <View style={[styles.header, { top: top + SPACING.md }]}>
+        <HiddenScreenTitle title={t('map.map')} />
         <LayerControls controlStyle={styles.floating} />
         {!isSheetOpen && <MapStatus query={placesQuery} visibleCount={filteredPlaces.length} />}
         {locator.failure && (

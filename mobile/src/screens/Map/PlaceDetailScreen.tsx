@@ -1,6 +1,7 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { PlaceRead } from '../../api/generated';
 import { useActivePlaces } from '../../api/placeQueries';
@@ -37,10 +38,12 @@ function PlaceContent({ place }: { place: PlaceRead }): ReactElement {
       {isMapAvailable() && (
         <TouchableCard label={t('map.showOnMap')} onPress={showOnMap}>
           <MapThumbnail position={place} {...appearance} />
-          <ListRow
-            title={t('map.showOnMap')}
-            trailing={<Icon name="chevron-forward" size={18} color="foregroundMuted" />}
-          />
+          <View aria-hidden>
+            <ListRow
+              title={t('map.showOnMap')}
+              trailing={<Icon name="chevron-forward" size={18} color="foregroundMuted" />}
+            />
+          </View>
         </TouchableCard>
       )}
     </>

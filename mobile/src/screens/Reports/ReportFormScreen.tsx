@@ -1,5 +1,5 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -45,6 +45,7 @@ export function ReportFormScreen({ route }: ReportFormScreenProps): ReactElement
   const { ref: categoryRef, ...category } = useController({ control, name: 'category' }).field;
   const photoPaths = useController({ control, name: 'photoPaths' }).field;
   const { ref: locationRef, ...location } = useController({ control, name: 'location' }).field;
+  const [isPreparingPhoto, setIsPreparingPhoto] = useState(false);
   // `undefined` until there is a draft.
   const serverMessage = useLocalReportStore(
     ({ reports }) => reports.find((report) => report.localId === localId)?.serverMessage,
@@ -59,6 +60,13 @@ export function ReportFormScreen({ route }: ReportFormScreenProps): ReactElement
     }
     Keyboard.dismiss();
     navigation.dispatch(StackActions.replace('ReportDelivery', { localId }));
+  }
+
+  function changePhotoPaths(paths: string[]): void {
+    photoPaths.onChange(paths);
+    // Compression can end after the user has left, when the form no longer saves its changes.
+    if (!navigation.isFocused())
+      saveReportDraft(localId, { ...form.getValues(), photoPaths: paths });
   }
 
   function scrollToOffset(offset: number): void {
@@ -95,7 +103,8 @@ export function ReportFormScreen({ route }: ReportFormScreenProps): ReactElement
       title={t('reports.form.title')}
       scrollRef={scrollRef}
       actions={
-        serverMessage !== undefined && (
+        serverMessage !== undefined &&
+        !isPreparingPhoto && (
           <IconButton
             icon="trash-outline"
             label={t('reports.form.discard')}
@@ -106,7 +115,7 @@ export function ReportFormScreen({ route }: ReportFormScreenProps): ReactElement
       footer={
         <Button
           title={t('reports.form.submit')}
-          isBusy={formState.isSubmitting}
+          isBusy={formState.isSubmitting || isPreparingPhoto}
           onPress={form.handleSubmit(submitReport, announceFirstError)}
         />
       }
@@ -130,7 +139,8 @@ export function ReportFormScreen({ route }: ReportFormScreenProps): ReactElement
       <PhotoPicker
         photoPaths={photoPaths.value}
         maxCount={MAX_PHOTO_COUNT}
-        onChange={photoPaths.onChange}
+        onChange={changePhotoPaths}
+        onBusyChange={setIsPreparingPhoto}
         onBeforePick={useLocalReportStore.waitUntilSaved}
       />
       <ScrollTarget ref={locationRef} onFocus={scrollToOffset}>
@@ -141,7 +151,7 @@ export function ReportFormScreen({ route }: ReportFormScreenProps): ReactElement
           error={formState.errors.location?.message}
         />
       </ScrollTarget>
-      {category.value && location.value?.position && (
+      {category.value && location.value?.position && !isPreparingPhoto && (
         <NearbyReports
           category={category.value}
           position={location.value.position}

@@ -34,6 +34,7 @@ export function SharePlaceScreen(): ReactElement {
   const photoPaths = useSharedPlaceDraftStore((draft) => draft.photoPaths);
   const location = useSharedPlaceDraftStore((draft) => draft.location);
   const [locationError, setLocationError] = useState<string>();
+  const [isPreparingPhoto, setIsPreparingPhoto] = useState(false);
   const { name, description } = useSharedPlaceDraftStore.getState();
   const form = useForm({
     resolver: zodResolver(TEXT_SCHEMA),
@@ -64,7 +65,7 @@ export function SharePlaceScreen(): ReactElement {
         <Button
           title={t('sharedPlaces.send')}
           disabled={!isOnline}
-          isBusy={form.formState.isSubmitting}
+          isBusy={form.formState.isSubmitting || isPreparingPhoto}
           onPress={submitForm}
         />
       }
@@ -92,6 +93,7 @@ export function SharePlaceScreen(): ReactElement {
       />
       <PhotoPicker
         maxCount={1}
+        onBusyChange={setIsPreparingPhoto}
         photoPaths={photoPaths}
         onChange={(paths) => editSharedPlaceDraft({ photoPaths: paths })}
       />
