@@ -1,6 +1,7 @@
 """The ASGI application."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from typing import Any
@@ -38,6 +39,9 @@ UPLOAD_LIMITS_BY_PATH = {
 
 @asynccontextmanager
 async def lifespan(_app: FastAPI) -> AsyncIterator[None]:
+    # Imported modules live as long as the process. Scanning them made each full garbage
+    # collection a long pause for every request.
+    gc.freeze()
     listener_task = asyncio.create_task(database_listener.listen_forever())
     yield
     listener_task.cancel()

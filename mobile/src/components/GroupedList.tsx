@@ -4,15 +4,12 @@ import { ActivityIndicator, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { createStyles, RADIUS, SPACING, useTheme } from '../theme';
+import { flattenSections, type ListEntry, type ListSection } from '../utils/listSections';
 import { useRefreshControl } from './hooks/useRefreshControl';
 import { useContentBottomPadding } from './Screen';
 import { SectionHeader } from './SectionHeader';
 
-export type ListSection<Item> = { title?: string; items: readonly Item[] };
-
-type ListEntry<Item> =
-  | { type: 'header'; key: string; title: string }
-  | { type: 'row'; key: string; item: Item; isFirst: boolean; isLast: boolean };
+export type { ListSection };
 
 type Paging = { hasNextPage: boolean; isFetching: boolean; fetchNextPage: () => unknown };
 
@@ -30,26 +27,6 @@ type GroupedListProps<Item> = {
   /** An infinite query, whose next page loads near the end. */
   paging?: Paging;
 };
-
-function flattenSections<Item>(
-  sections: ListSection<Item>[],
-  getKey: (item: Item) => string,
-): ListEntry<Item>[] {
-  return sections.flatMap(({ title, items }, sectionIndex): ListEntry<Item>[] => {
-    const rows = items.map((item, index): ListEntry<Item> => {
-      const isLast = index === items.length - 1;
-      return {
-        type: 'row',
-        key: `${sectionIndex}:${getKey(item)}`,
-        item,
-        isFirst: index === 0,
-        isLast,
-      };
-    });
-    const hasHeader = title !== undefined && rows.length > 0;
-    return hasHeader ? [{ type: 'header', key: `${sectionIndex}`, title }, ...rows] : rows;
-  });
-}
 
 /** A virtualized list that looks like `ListGroup`s. Use it in `<Screen isScrollable={false}>`. */
 export function GroupedList<Item>({

@@ -86,3 +86,15 @@ async def test_admin_list_pages_past_dates_newest_first(
     )
 
     assert get_item_values(response, "date") == [str(district_date - timedelta(days=2))]
+
+
+async def test_admin_search_matches_each_word_in_the_street_or_the_section(
+    editor, create_cleaning_slot
+):
+    await create_cleaning_slot(street="Lipová", street_section="U školky")
+    await create_cleaning_slot(street="Lipová")
+    await create_cleaning_slot(street="Bělohorská", street_section="U školky")
+
+    response = await editor.get(ADMIN_PATH, params={"query": "lipova skolky"})
+
+    assert get_item_values(response, "streetSection") == ["U školky"]

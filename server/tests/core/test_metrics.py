@@ -1,4 +1,5 @@
 import pytest
+from prometheus_client import REGISTRY
 
 from tilia.core.settings import get_settings
 
@@ -14,6 +15,17 @@ async def test_metrics_count_requests_by_route(client, metrics_token):
     response = await client.get("/metrics", headers={"Authorization": "Bearer secret"})
 
     assert 'tilia_request_duration_seconds_count{route="list_news",status="200"}' in response.text
+
+
+async def test_metrics_count_a_cache_hit_under_its_route(client):
+    labels = {"route": "list_news", "status": "200"}
+    await client.get("/api/v1/news")
+    miss_count = REGISTRY.get_sample_value("tilia_request_duration_seconds_count", labels)
+
+    await client.get("/api/v1/news")
+
+    total_count = REGISTRY.get_sample_value("tilia_request_duration_seconds_count", labels)
+    assert total_count == miss_count + 1
 
 
 async def test_metrics_refuse_a_wrong_token(client, metrics_token):

@@ -1,8 +1,8 @@
 """Keeps simultaneous uploads from delaying other requests."""
 
-import asyncio
-import time
+from asyncio import sleep
 from collections.abc import Collection
+from time import monotonic
 
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -24,7 +24,7 @@ class UploadPacingMiddleware:
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         async def receive_paced() -> Message:
             message = await receive()
-            await asyncio.sleep(self._reserve_delay(len(message.get("body", b""))))
+            await sleep(self._reserve_delay(len(message.get("body", b""))))
             return message
 
         is_upload = scope["type"] == "http" and scope["path"] in self.paths
@@ -32,7 +32,7 @@ class UploadPacingMiddleware:
 
     def _reserve_delay(self, byte_count: int) -> float:
         """Queue a chunk of `byte_count` bytes, and return the seconds until its turn."""
-        now = time.monotonic()
+        now = monotonic()
         chunk_time = max(now, self._next_chunk_time)
         self._next_chunk_time = chunk_time + byte_count / MAX_BYTES_PER_SECOND
         return chunk_time - now

@@ -19,7 +19,8 @@ class Event(PublishableEntity):
 
     __tablename__ = "events"
     __table_args__ = (
-        Index(None, "starts_at", "id"),
+        # With `ends_at`, a page of upcoming events skips the ended ones within the index.
+        Index(None, "starts_at", "id", "ends_at"),
         Index(None, "ends_at"),
         CheckConstraint("starts_at <= ends_at", name="time_order"),
         declare_search_index(),

@@ -32,7 +32,8 @@ async def list_admin_places(
 async def list_place_pins(
     session: DatabaseSession, query: ShortText | None = None, type: PlaceType | None = None
 ) -> Page[PlacePin]:
-    return Page[PlacePin].from_rows(await service.list_places(session, type, query))
+    pins = await service.list_place_values(session, PlacePin.model_fields, type, query)
+    return Page[PlacePin].from_rows(pins)
 
 
 @router.post("", status_code=201)

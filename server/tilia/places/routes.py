@@ -12,4 +12,5 @@ router = APIRouter(route_class=CachedRoute)
 
 @router.get("/places")
 async def list_places(session: DatabaseSession, type: PlaceType | None = None) -> Page[PlaceRead]:
-    return Page[PlaceRead].from_rows(await service.list_places(session, type))
+    places = await service.list_place_values(session, PlaceRead.model_fields, type)
+    return Page[PlaceRead].from_rows(places)

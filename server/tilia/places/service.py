@@ -27,12 +27,20 @@ def select_places(
     return statement.where(Place.type == place_type) if place_type else statement
 
 
-async def list_places(
-    session: AsyncSession, place_type: PlaceType | None = None, query: str | None = None
-) -> Sequence[Place]:
-    """Return every matching place whose `valid_to` has not passed."""
-    statement = select_places(place_type, query).order_by(Place.name, Place.id)
-    return (await session.scalars(statement)).all()
+async def list_place_values(
+    session: AsyncSession,
+    field_names: Iterable[str],
+    place_type: PlaceType | None = None,
+    query: str | None = None,
+) -> list[dict[str, object]]:
+    """Return `field_names` of every matching place whose `valid_to` has not passed.
+
+    Thousands of `Place` objects would block the event loop twice as long.
+    """
+    columns = {name: Place.__table__.c[name] for name in field_names}
+    statement = select_places(place_type, query).with_only_columns(*columns.values())
+    rows = await session.execute(statement.order_by(Place.name, Place.id))
+    return [dict(zip(columns, row, strict=True)) for row in rows.all()]
 
 
 async def list_place_page(

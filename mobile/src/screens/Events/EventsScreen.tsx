@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { EventRead } from '../../api/generated';
@@ -19,12 +19,10 @@ import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { useTheme } from '../../theme';
 import { getDistrictDay } from '../../utils/districtTime';
-import { hasEventEnded } from '../../utils/eventTime';
-import { buildSearchIndex, queryIndex } from '../../utils/searchIndex';
 import { EventFilterBar } from './EventFilterBar';
-import { hasActiveFilters, matchesFilters, NO_FILTERS } from './eventFilters';
+import { hasActiveFilters, NO_FILTERS } from './eventFilters';
 import { EventRow } from '../../components/EventRow';
-import { groupUpcomingEvents } from './eventSections';
+import { useUpcomingSections } from './useUpcomingSections';
 
 type UpcomingEventListProps = { events: EventRead[]; onRefresh: () => Promise<unknown> };
 
@@ -36,16 +34,10 @@ function UpcomingEventList({ events, onRefresh }: UpcomingEventListProps): React
   const [filters, setFilters] = useState(NO_FILTERS);
   const isFiltered = hasActiveFilters(filters);
 
-  const index = useMemo(
-    () => buildSearchIndex(events, (event) => [event.title, event.venueName]),
-    [events],
-  );
-  const visibleEvents = queryIndex(index, filters.query).filter(
-    (event) => !hasEventEnded(event, now) && matchesFilters(event, filters),
-  );
-  const sections = groupUpcomingEvents(visibleEvents, today);
+  const sections = useUpcomingSections(events, filters, now);
+  const eventCount = sections.reduce((sum, { items }) => sum + items.length, 0);
   const featuredEvent = isFiltered ? undefined : sections[0]?.items[0];
-  useResultAnnouncement(isFiltered ? visibleEvents.length : undefined);
+  useResultAnnouncement(isFiltered ? eventCount : undefined);
 
   const emptyState = isFiltered ? (
     <NoMatchesState onClearFilters={() => setFilters(NO_FILTERS)} />

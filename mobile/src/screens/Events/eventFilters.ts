@@ -10,7 +10,10 @@ export function hasActiveFilters({ query, category, dayRange }: EventFilters): b
 }
 
 /** A date range matches any event that overlaps it. The search index applies `query`. */
-export function matchesFilters(event: EventRead, { category, dayRange }: EventFilters): boolean {
+export function matchesFilters(
+  event: EventRead,
+  { category, dayRange }: Omit<EventFilters, 'query'>,
+): boolean {
   if (category && event.category !== category) return false;
   if (!dayRange) return true;
   const { firstDay, lastDay } = getEventDays(event);

@@ -1,4 +1,5 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import type { TFunction } from 'i18next';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '../../components/Chip';
@@ -35,6 +36,29 @@ function listRows(kind: ResultKind, items: MatchesByKind[ResultKind], limit: num
   return isTruncated ? [...rows, { kind }] : rows;
 }
 
+function listMatchingKinds(matchesByKind: MatchesByKind): ResultKind[] {
+  const kinds = Object.keys(matchesByKind) as ResultKind[];
+  return kinds.filter((kind) => matchesByKind[kind].length > 0);
+}
+
+function listSuggestions(t: TFunction): ListSection<Row>[] {
+  const items = listRows('screens', APP_SCREENS.slice(0, SUGGESTION_COUNT), Infinity);
+  return [{ title: t('search.suggestions'), items }];
+}
+
+function listResultSections(
+  matchesByKind: MatchesByKind,
+  selectedKind: ResultKind | undefined,
+  t: TFunction,
+): ListSection<Row>[] {
+  const kinds = selectedKind ? [selectedKind] : listMatchingKinds(matchesByKind);
+  const previewRowCount = kinds.length > 1 ? PREVIEW_ROW_COUNT : SINGLE_KIND_PREVIEW_ROW_COUNT;
+  return kinds.map((kind) => ({
+    title: t(`search.kinds.${kind}`),
+    items: listRows(kind, matchesByKind[kind], selectedKind ? Infinity : previewRowCount),
+  }));
+}
+
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
@@ -45,22 +69,16 @@ export function SearchScreen(): ReactElement {
   const { matchesByKind, isLoading, cachedQuery } = useSearchResults(query, now);
 
   const countMatches = (kind: ResultKind): number => matchesByKind[kind].length;
-  const kinds = (Object.keys(matchesByKind) as ResultKind[]).filter(countMatches);
-  const selectedKind = kinds.find((kind) => kind === chosenKind);
+  const kinds = listMatchingKinds(matchesByKind);
+  const selectedKind = chosenKind && countMatches(chosenKind) > 0 ? chosenKind : undefined;
   const visibleKinds = selectedKind ? [selectedKind] : kinds;
   const matchCount = visibleKinds.reduce((sum, kind) => sum + countMatches(kind), 0);
   useResultAnnouncement(query === '' || isLoading ? undefined : matchCount);
 
-  const previewRowCount = kinds.length > 1 ? PREVIEW_ROW_COUNT : SINGLE_KIND_PREVIEW_ROW_COUNT;
-  const rowLimit = selectedKind ? Infinity : previewRowCount;
-  const suggestions = listRows('screens', APP_SCREENS.slice(0, SUGGESTION_COUNT), Infinity);
-  const sections: ListSection<Row>[] =
-    query === ''
-      ? [{ title: t('search.suggestions'), items: suggestions }]
-      : visibleKinds.map((kind) => ({
-          title: t(`search.kinds.${kind}`),
-          items: listRows(kind, matchesByKind[kind], rowLimit),
-        }));
+  const sections = useMemo(
+    () => (query === '' ? listSuggestions(t) : listResultSections(matchesByKind, selectedKind, t)),
+    [query, matchesByKind, selectedKind, t],
+  );
 
   const changeQuery = (text: string): void => {
     setTypedQuery(text);

@@ -21,6 +21,7 @@ import type { CachedQuery } from '../../components/OfflineBanner';
 import { indexPlaces } from '../../components/places/placeSearch';
 import { useIsOnline } from '../../storage/connectionStore';
 import { getDistrictDay } from '../../utils/districtTime';
+import { hasEventEnded } from '../../utils/eventTime';
 import { queryIndex, type SearchIndex } from '../../utils/searchIndex';
 import { splitSearchWords } from '../../utils/searchText';
 import { APP_SCREENS, type AppScreen } from './appScreens';
@@ -102,20 +103,22 @@ export function useSearchResults(typedQuery: string, now: Date): SearchResults {
   const noticesQuery = useVisibleNotices(getDistrictDay(now));
   const listQueries = [guidesQuery, departmentsQuery, eventsQuery, placesQuery, noticesQuery];
 
-  const news = useNewsMatches(query);
-  const events = useMatches(eventsQuery.data, indexEvents, query);
+  const screens = useMatches(APP_SCREENS, indexScreens, query);
+  const guides = useMatches(guidesQuery.data, indexGuides, query);
+  const departments = useMatches(departmentsQuery.data, indexDepartments, query);
+  const allEvents = useMatches(eventsQuery.data, indexEvents, query);
+  const places = useMatches(placesQuery.data, indexPlaces, query);
+  const { matches: news, isLoading: isLoadingNews } = useNewsMatches(query);
+  const notices = useMatches(noticesQuery.data, indexNotices, query);
+
+  const matchesByKind = useMemo(() => {
+    const events = allEvents.filter((event) => !hasEventEnded(event, now));
+    return { screens, guides, departments, events, places, news, notices };
+  }, [screens, guides, departments, allEvents, places, news, notices, now]);
 
   return {
-    matchesByKind: {
-      screens: useMatches(APP_SCREENS, indexScreens, query),
-      guides: useMatches(guidesQuery.data, indexGuides, query),
-      departments: useMatches(departmentsQuery.data, indexDepartments, query),
-      events: events.filter(({ endsAt }) => Date.parse(endsAt) >= now.getTime()),
-      places: useMatches(placesQuery.data, indexPlaces, query),
-      news: news.matches,
-      notices: useMatches(noticesQuery.data, indexNotices, query),
-    },
-    isLoading: news.isLoading || listQueries.some(({ data, isError }) => !data && !isError),
+    matchesByKind,
+    isLoading: isLoadingNews || listQueries.some(({ data, isError }) => !data && !isError),
     cachedQuery: {
       dataUpdatedAt: Math.max(...listQueries.map(({ dataUpdatedAt }) => dataUpdatedAt)),
       isError: listQueries.some(({ isError }) => isError),

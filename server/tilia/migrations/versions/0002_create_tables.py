@@ -136,7 +136,12 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
-    op.create_index(op.f("ix_events_starts_at_id"), "events", ["starts_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_events_starts_at_id_ends_at"),
+        "events",
+        ["starts_at", "id", "ends_at"],
+        unique=False,
+    )
     op.create_table(
         "feeds",
         sa.Column("id", sa.Uuid(), nullable=False),
