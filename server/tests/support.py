@@ -1,5 +1,8 @@
 import asyncio
 import inspect
+from datetime import UTC, datetime, timedelta
+
+import time_machine
 
 from tilia.core.database import open_transaction
 
@@ -26,3 +29,8 @@ def get_problem(response):
 
 def get_item_values(response, field):
     return [item[field] for item in response.json()["items"]]
+
+
+def shift_clock(**duration):
+    """Return a context in which the clock is ahead by `duration`, or behind by a negative one."""
+    return time_machine.travel(datetime.now(UTC) + timedelta(**duration))

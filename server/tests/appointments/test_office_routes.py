@@ -251,6 +251,15 @@ async def test_counter_with_appointments_cannot_be_deleted(
     assert get_problem(await clerk.delete(counter_url)) == (409, "counter_in_use")
 
 
+async def test_counter_with_only_anonymized_bookings_can_be_deleted(
+    clerk, client, book_appointment, counter_url
+):
+    appointment = await book_appointment(client)
+    await call_service(anonymize_appointments, Appointment.id == appointment["id"])
+
+    assert (await clerk.delete(counter_url)).status_code == 204
+
+
 async def test_anonymized_booking_is_cancelled_and_cannot_be_found_by_name(
     clerk, client, book_appointment
 ):

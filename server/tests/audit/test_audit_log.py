@@ -1,8 +1,9 @@
 import pytest
 from sqlalchemy import delete
 
-from tests.support import get_item_values
+from tests.support import get_item_values, shift_clock
 from tilia.audit.listeners import set_audit_author
+from tilia.audit.retention import delete_expired_entries
 from tilia.core.database import open_transaction
 from tilia.news.models import NewsItem
 
@@ -94,3 +95,30 @@ async def test_log_is_searched_by_author(administrator, create_staff_client):
     response = await administrator.get(f"{ADMIN}/audit", params={"query": "mala"})
 
     assert get_item_values(response, "label") == ["Fair"]
+
+
+async def test_export_of_reports_is_recorded(administrator, clerk):
+    await clerk.get(f"{ADMIN}/reports/export")
+
+    assert await list_entries(administrator, "staffName", "action", "tableName") == [
+        (clerk.staff_member.name, "exported", "reports")
+    ]
+
+
+async def test_export_of_resident_records_is_recorded_without_the_contact(
+    administrator, find_tables_containing
+):
+    await administrator.post(f"{ADMIN}/residents/export", json={"contact": "jan@home.example"})
+
+    assert await list_entries(administrator, "action", "tableName") == [("exported", "residents")]
+    assert await find_tables_containing("jan@home.example") == set()
+
+
+@pytest.mark.parametrize(("day_count", "expected_labels"), [(1094, [("Fair",)]), (1096, [])])
+async def test_entries_are_kept_for_three_years(administrator, day_count, expected_labels):
+    await administrator.post(f"{ADMIN}/news", json={"title": "Fair"})
+
+    with shift_clock(days=day_count):
+        await delete_expired_entries()
+
+    assert await list_entries(administrator, "label") == expected_labels

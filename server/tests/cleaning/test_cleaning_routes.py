@@ -14,11 +14,6 @@ async def streets(create_street):
     await create_street("Bělohorská")
 
 
-@pytest.fixture
-async def editor(create_staff_client):
-    return await create_staff_client("editor")
-
-
 async def test_list_cleaning_is_complete_without_a_street(client, create_cleaning_slot):
     await create_cleaning_slot(street="Lipová", from_time="09:00")
     await create_cleaning_slot(street="Bělohorská", from_time="08:00")

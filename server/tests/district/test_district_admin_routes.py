@@ -1,13 +1,6 @@
-import pytest
-
 from tests.support import get_problem
 
 DISTRICT_PATH = "/api/v1/admin/district"
-
-
-@pytest.fixture
-async def administrator(create_staff_client):
-    return await create_staff_client("administrator")
 
 
 async def test_first_save_is_public(administrator, client):

@@ -1,8 +1,8 @@
-from datetime import UTC, date, datetime, timedelta
+from datetime import date
 
 import pytest
-import time_machine
 
+from tests.support import shift_clock
 from tilia.documents.usage import delete_unused_documents
 from tilia.media.storage import resolve_media_path
 
@@ -72,7 +72,7 @@ async def test_cleanup_deletes_only_unused_documents(create_document, create_att
     unused_document = await create_document()
     archived_document = await create_attached_document(remove_at=date(2020, 2, 1))
 
-    with time_machine.travel(datetime.now(UTC) + timedelta(days=2)):
+    with shift_clock(days=2):
         await delete_unused_documents()
 
     assert not resolve_media_path(unused_document.file_path).exists()

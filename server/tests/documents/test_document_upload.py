@@ -11,11 +11,6 @@ UPLOAD_PATH = "/api/v1/admin/documents"
 PDF_CONTENT = build_pdf(["First page", "Second page"])
 
 
-@pytest.fixture
-async def editor(create_staff_client):
-    return await create_staff_client("editor")
-
-
 async def test_upload_reports_size_pages_and_text(editor):
     response = await editor.post(UPLOAD_PATH, content=PDF_CONTENT)
 

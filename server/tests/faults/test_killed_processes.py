@@ -1,12 +1,10 @@
 import asyncio
-from datetime import UTC, datetime, timedelta
 
 import httpx2
-import time_machine
 from sqlalchemy import text
 
 from tests.processes import run_api, run_tilia
-from tests.support import call_service, get_item_values, wait_until
+from tests.support import call_service, get_item_values, shift_clock, wait_until
 from tilia.core.database import open_transaction
 from tilia.core.settings import get_settings
 from tilia.mail.service import enqueue_mail, send_pending_mail
@@ -30,7 +28,7 @@ async def test_api_killed_mid_request_loses_nothing_acknowledged_and_leaves_no_o
             await wait_until(lambda: list_media_files() > acknowledged_files)
             process.kill()
             [outcome] = await asyncio.gather(request, return_exceptions=True)
-    with time_machine.travel(datetime.now(UTC) + timedelta(days=2)):
+    with shift_clock(days=2):
         await delete_unreferenced_files()
 
     reports = await client.get("/api/v1/reports", headers=api.headers)

@@ -1,11 +1,7 @@
-from datetime import timedelta
-
 import pytest
-import time_machine
 
 from tests.imports.support import edit_row, list_rows
-from tests.support import get_problem
-from tilia.core.clock import get_current_time
+from tests.support import get_problem, shift_clock
 from tilia.imports.admin_service import delete_expired_uploads
 from tilia.imports.models import ImportUpload
 from tilia.places.models import Place
@@ -13,11 +9,6 @@ from tilia.places.models import Place
 IMPORTS_PATH = "/api/v1/admin/imports"
 CSV = "Název;Kde;lat;lon\nLinden;Lipová 3;50.08;14.42\n"
 OPTIONS = {"source": "office", "mapping": {"address": "Kde"}, "constants": {"type": "sport"}}
-
-
-@pytest.fixture
-async def editor(create_staff_client):
-    return await create_staff_client("editor")
 
 
 async def upload_file(client, content=CSV):
@@ -150,7 +141,7 @@ async def test_a_template_is_accepted_as_an_upload(editor):
 async def test_an_abandoned_upload_is_deleted_after_a_day(editor):
     await upload_file(editor)
 
-    with time_machine.travel(get_current_time() + timedelta(hours=25)):
+    with shift_clock(hours=25):
         await delete_expired_uploads()
 
     assert await list_rows(ImportUpload) == []

@@ -111,3 +111,40 @@ async def test_erase_requires_install_id(client):
     response = await client.delete(INSTALL_URL)
 
     assert get_problem(response) == (401, "install_id_missing")
+
+
+async def test_erase_redacts_name_and_contacts_typed_into_a_report(
+    resident, create_report, set_report_status, find_tables_containing
+):
+    report_id = await create_report(
+        resident,
+        description=f"The lamp is dark. {NAME}, 777 123 456",
+        address=f"Lipová 4, ask {CONTACT}",
+    )
+    await set_report_status(report_id, "accepted", note=f"We will call {NAME} on 777123456.")
+
+    await resident.delete(INSTALL_URL)
+
+    personal_values = (NAME, NORMALIZED_NAME, CONTACT, "777 123 456", "777123456")
+    assert await find_tables_containing(*personal_values) == set()
+    assert await find_tables_containing("The lamp is dark.") == {"reports"}
+
+
+async def test_erase_keeps_mail_of_another_device_to_the_same_address(
+    resident, client, create_report, find_tables_containing
+):
+    await create_report(client, contact=CONTACT)
+
+    await client.delete(INSTALL_URL)
+
+    assert "outbox_mails" in await find_tables_containing(CONTACT)
+
+
+async def test_erase_deletes_waiting_mail_about_a_suggestion_without_email(
+    resident, find_tables_containing
+):
+    await resident.post("/api/v1/suggestions", json={"text": "Please add tram times."})
+
+    await resident.delete(INSTALL_URL)
+
+    assert await find_tables_containing("tram times") == set()

@@ -50,3 +50,17 @@ async def test_erase_rejects_invalid_contact(create_staff_client, contact):
     response = await administrator.post(ERASE_URL, json={"contact": contact})
 
     assert get_problem(response) == (422, "invalid_request")
+
+
+@pytest.mark.parametrize(
+    ("contact", "typed_contact"), [("+420777123456", "777 123 456"), (CONTACT, CONTACT.upper())]
+)
+async def test_erase_redacts_contact_in_report_without_contact_field(
+    administrator, create_report, contact, typed_contact
+):
+    report_id = await create_report(description=f"The lamp is dark, ask {typed_contact}.")
+
+    await administrator.post(ERASE_URL, json={"contact": contact})
+
+    report = (await administrator.get(f"/api/v1/admin/reports/{report_id}")).json()
+    assert report["description"] == "The lamp is dark, ask […]."

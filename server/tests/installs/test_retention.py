@@ -77,3 +77,15 @@ async def test_retention_period_is_configurable(resident, run_job_after, monkeyp
     await run_job_after(32)
 
     assert (await get_records(resident))["appointments"] == []
+
+
+async def test_job_redacts_contacts_typed_into_text(
+    resident, create_report, set_report_status, run_job_after, find_tables_containing
+):
+    text = "Please call 777 123 456."
+    await set_report_status(await create_report(resident, description=text), "rejected")
+    await resident.post("/api/v1/suggestions", json={"text": text})
+
+    await run_job_after(367)
+
+    assert await find_tables_containing("777 123 456") == set()

@@ -10,11 +10,6 @@ MAGAZINE_PATH = "/api/v1/admin/magazine"
 
 
 @pytest.fixture
-async def editor(create_staff_client):
-    return await create_staff_client("editor")
-
-
-@pytest.fixture
 def post_issue(editor, create_document):
     async def post_values(**values):
         defaults = {"year": 2027, "number": 1, "documentId": str((await create_document()).id)}

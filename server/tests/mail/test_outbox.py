@@ -1,10 +1,8 @@
 import asyncio
-from datetime import UTC, datetime, timedelta
 
 import pytest
-import time_machine
 
-from tests.support import call_service
+from tests.support import call_service, shift_clock
 from tilia.core.database import open_transaction
 from tilia.core.settings import get_settings
 from tilia.mail import service
@@ -17,10 +15,6 @@ MAIL_VALUES = {"recipient": "jana@example.org", "subject": "Your booking", "text
 
 async def enqueue_mail(**values):
     await call_service(service.enqueue_mail, **{**MAIL_VALUES, **values})
-
-
-def travel_forward(**duration):
-    return time_machine.travel(datetime.now(UTC) + timedelta(**duration))
 
 
 async def test_mail_arrives_with_czech_text_intact(smtp_server):
@@ -95,7 +89,7 @@ async def test_only_a_temporary_rejection_is_retried(smtp_server, reply_code, ex
     await send_pending_mail()
     smtp_server.reply_codes_by_recipient.clear()
 
-    with travel_forward(minutes=2):
+    with shift_clock(minutes=2):
         await send_pending_mail()
 
     assert len(smtp_server.messages) == expected_count
@@ -164,7 +158,7 @@ async def test_starttls_url_never_falls_back_to_plain_text(smtp_server, monkeypa
 async def test_undelivered_mail_is_deleted_after_two_weeks():
     await enqueue_mail()
 
-    with travel_forward(days=15):
+    with shift_clock(days=15):
         await service.delete_expired_mail()
         undelivered_count = await call_service(service.count_undelivered_mail)
 

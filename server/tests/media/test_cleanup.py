@@ -1,9 +1,6 @@
-from datetime import UTC, datetime, timedelta
-
 import pytest
-import time_machine
 
-from tests.support import call_service
+from tests.support import call_service, shift_clock
 from tilia.media.cleanup import delete_unreferenced_files
 from tilia.media.images import ProcessedImage, get_thumbnail_path, store_image
 from tilia.media.schemas import build_media_url
@@ -22,7 +19,7 @@ def count_files(image_path):
 
 
 async def run_cleanup_after(**duration):
-    with time_machine.travel(datetime.now(UTC) + timedelta(**duration)):
+    with shift_clock(**duration):
         await delete_unreferenced_files()
 
 

@@ -8,11 +8,6 @@ from tests.support import get_item_values, get_problem
 NEWS_PATH = "/api/v1/admin/news"
 
 
-@pytest.fixture
-async def editor(create_staff_client):
-    return await create_staff_client("editor")
-
-
 async def test_created_item_is_public(editor, client):
     await editor.post(NEWS_PATH, json={"title": "The library reopens"})
 

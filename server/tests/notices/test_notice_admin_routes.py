@@ -11,11 +11,6 @@ NOTICE_VALUES = {"title": "Budget", "postedAt": "2020-01-10"}
 LINK = {"name": "Decision", "sourceUrl": "https://example.org/file?id=1"}
 
 
-@pytest.fixture
-async def editor(create_staff_client):
-    return await create_staff_client("editor")
-
-
 async def post_notice(editor, **values):
     return await editor.post(NOTICES_PATH, json={**NOTICE_VALUES, **values})
 

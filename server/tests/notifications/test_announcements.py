@@ -183,3 +183,14 @@ async def test_notice_notifies_on_its_posting_day(fetch_messages, create_notice)
         await run_jobs()
 
     assert (len(early_messages), len(await fetch_messages())) == (0, 1)
+
+
+async def test_notice_notification_expires_at_the_end_of_the_district_day(
+    fetch_messages, create_notice
+):
+    with time_machine.travel(datetime(2027, 6, 14, tzinfo=UTC)):
+        await create_notice(remove_at="2027-06-15", notify_residents=True)
+
+        [message] = await fetch_messages()
+
+    assert message["expiresAt"] == "2027-06-15T21:59:59Z"

@@ -12,11 +12,6 @@ async def streets(create_street):
         await create_street(name)
 
 
-@pytest.fixture
-async def editor(create_staff_client):
-    return await create_staff_client("editor")
-
-
 @pytest.mark.parametrize(
     ("street", "expected_names"),
     [

@@ -23,11 +23,6 @@ def create_container(create_place):
     return create_item
 
 
-@pytest.fixture
-async def editor(create_staff_client):
-    return await create_staff_client("editor")
-
-
 async def test_list_places_sorts_names_in_czech_order(client, create_place):
     for name in ["Chata", "Hřiště", "Čtyřlístek", "Dráček"]:
         await create_place(name=name)

@@ -16,11 +16,6 @@ ADMIN_REPORTS = "/api/v1/admin/reports"
 ADMIN_TEMPLATES = "/api/v1/admin/reply-templates"
 
 
-@pytest.fixture
-async def editor(create_staff_client):
-    return await create_staff_client("editor")
-
-
 def travel_back(**duration):
     return time_machine.travel(datetime.now(UTC) - timedelta(**duration))
 
@@ -31,6 +26,14 @@ async def test_search_finds_address_id_and_contact(editor, create_report, query)
     await create_report()
 
     response = await editor.get(ADMIN_REPORTS, params={"query": query})
+
+    assert get_item_values(response, "id") == [expected_id]
+
+
+async def test_search_finds_phone_number_in_another_format(editor, create_report):
+    expected_id = await create_report(contact="+420777123456")
+
+    response = await editor.get(ADMIN_REPORTS, params={"query": "777 123 456"})
 
     assert get_item_values(response, "id") == [expected_id]
 

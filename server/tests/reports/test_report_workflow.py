@@ -15,11 +15,6 @@ STEPS_BY_STATUS = {
 }
 
 
-@pytest.fixture
-async def clerk(create_staff_client):
-    return await create_staff_client("clerk")
-
-
 async def post_status(clerk, report_id, status, note=None):
     values = {"status": status, "note": note}
     return await clerk.post(f"{ADMIN_REPORTS}/{report_id}/status", json=values)

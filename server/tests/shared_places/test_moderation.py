@@ -11,11 +11,6 @@ PUBLIC_PATH = "/api/v1/places"
 
 
 @pytest.fixture
-async def editor(create_staff_client):
-    return await create_staff_client("editor")
-
-
-@pytest.fixture
 async def shared_place(client, share_place):
     return (await share_place(client)).json()
 

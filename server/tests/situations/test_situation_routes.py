@@ -8,11 +8,6 @@ SITUATIONS_PATH = "/api/v1/admin/situations"
 SITUATION_VALUES = {"category": "Pets", "title": "Register a dog", "steps": ["Fill in the form"]}
 
 
-@pytest.fixture
-async def editor(create_staff_client):
-    return await create_staff_client("editor")
-
-
 async def post_situation(editor, **values):
     return await editor.post(SITUATIONS_PATH, json={**SITUATION_VALUES, **values})
 

@@ -15,11 +15,12 @@ def cheap_password_hasher(monkeypatch):
 
 @pytest.fixture
 def sign_in(create_client):
-    """Return a function that signs in from a new browser and returns the response."""
+    """Return a function that signs in, by default from a new browser."""
 
-    async def post_credentials(email, password):
+    async def post_credentials(email, password, client=None):
         credentials = {"email": email, "password": password}
-        return await create_client().post("/api/v1/admin/auth/sign-in", json=credentials)
+        browser = client or create_client()
+        return await browser.post("/api/v1/admin/auth/sign-in", json=credentials)
 
     return post_credentials
 

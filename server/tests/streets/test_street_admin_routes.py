@@ -7,11 +7,6 @@ from tests.support import get_item_values, get_problem
 STREETS_PATH = "/api/v1/admin/streets"
 
 
-@pytest.fixture
-async def editor(create_staff_client):
-    return await create_staff_client("editor")
-
-
 async def test_create_street_refuses_a_name_that_differs_only_in_case(editor, create_street):
     await create_street("Lipová")
 

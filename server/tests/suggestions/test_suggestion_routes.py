@@ -17,11 +17,6 @@ async def office_mailbox(database, smtp_server):
     return smtp_server.messages
 
 
-@pytest.fixture
-async def clerk(create_staff_client):
-    return await create_staff_client("clerk")
-
-
 async def post_suggestion(client, headers=None, **values):
     return await client.post("/api/v1/suggestions", json={"text": TEXT, **values}, headers=headers)
 

@@ -1,8 +1,8 @@
-from datetime import UTC, datetime, timedelta
+from datetime import datetime, timedelta
 
 import time_machine
 
-from tests.support import call_service
+from tests.support import call_service, shift_clock
 from tilia.mail.service import enqueue_mail, send_pending_mail
 
 
@@ -18,7 +18,7 @@ async def test_missing_forecast_is_stale(create_staff_client):
 async def test_report_is_overdue_after_three_days(create_staff_client, client, create_report):
     await create_report(client)
 
-    with time_machine.travel(datetime.now(UTC) + timedelta(days=4)):
+    with shift_clock(days=4):
         counts = (await get_today(create_staff_client))["reportCounts"]
 
     assert (counts["new"], counts["overdue"]) == (1, 1)

@@ -7,11 +7,6 @@ from tests.support import get_problem
 WEATHER_PATH = "/api/v1/admin/weather"
 
 
-@pytest.fixture
-async def editor(create_staff_client):
-    return await create_staff_client("editor")
-
-
 async def put_conditions(editor, forecast, **conditions):
     now = {"temp": 21, "symbol": "clear"} | conditions
     return await editor.put(WEATHER_PATH, json=forecast | {"now": now})

@@ -16,13 +16,13 @@ from tilia.appointments.admin_schemas import (
     CounterWrite,
     OfficeCancellation,
 )
-from tilia.appointments.dependencies import SEND_MAIL
 from tilia.appointments.models import Closure, Counter
 from tilia.appointments.schemas import BookingDayRead, SlotRead
 from tilia.core.database import DatabaseSession
 from tilia.core.entities import get_entity
 from tilia.core.pagination import Page, RequestedPage
 from tilia.core.schemas import Day, ShortText
+from tilia.mail.dependencies import SEND_MAIL
 from tilia.staff.dependencies import REQUIRE_CLERK
 
 AppointmentPage = Page[AdminAppointmentRead]

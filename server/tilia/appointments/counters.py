@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.appointments.admin_schemas import (
@@ -83,16 +83,21 @@ async def update_counter(session: AsyncSession, counter_id: UUID, values: Counte
     check_version(counter, values.version)
     await check_department_exists(session, values.department_id)
     affected_appointments = await list_appointments_outside_hours(session, counter_id, values)
-    for appointment in await lock_confirmed_appointments(session, affected_appointments, values):
-        reason = HOURS_CHANGED.render_text(appointment.language)
-        await cancel_as_office(session, appointment, reason)
+    reasons_by_appointment = {
+        appointment: HOURS_CHANGED.render_text(appointment.language)
+        for appointment in await lock_confirmed_appointments(session, affected_appointments, values)
+    }
+    await cancel_as_office(session, reasons_by_appointment)
     return await update_entity(session, counter, values)
 
 
 async def delete_counter(session: AsyncSession, counter_id: UUID) -> None:
+    """Delete the counter with its anonymized appointments, unless it has any others."""
     counter = await lock_counter(session, counter_id)
-    if count := await count_appointments(session, Appointment.counter_id == counter_id):
+    is_at_counter = Appointment.counter_id == counter_id
+    if count := await count_appointments(session, is_at_counter, Appointment.name != ""):
         raise CounterInUseError(f"counter {counter_id} has {count} appointments", count=count)
+    await session.execute(delete(Appointment).where(is_at_counter))
     await session.delete(counter)
 
 
@@ -121,8 +126,8 @@ async def cancel_appointments_in_closure(session: AsyncSession, values: ClosureW
         all_counters = select(Counter.id).order_by(Counter.id)
         await session.execute(all_counters.with_for_update(key_share=True))
     affected_appointments = await list_appointments_in_closure(session, values)
-    for appointment in await lock_confirmed_appointments(session, affected_appointments, values):
-        await cancel_as_office(session, appointment, values.reason)
+    appointments = await lock_confirmed_appointments(session, affected_appointments, values)
+    await cancel_as_office(session, dict.fromkeys(appointments, values.reason))
 
 
 async def create_closure(session: AsyncSession, values: ClosureWrite) -> Closure:

@@ -101,6 +101,7 @@ async def enqueue_appointment_mail(
     await enqueue_mail(
         session,
         recipient=appointment.contact,
+        record_id=appointment.id,
         subject=f"{heading}: {start}",
         text="\n\n".join(paragraphs),
         attachments=[

@@ -1,6 +1,6 @@
 """What clerks do with appointments."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from datetime import date
 from uuid import UUID
 
@@ -59,18 +59,26 @@ async def mark_contacted(session: AsyncSession, appointment_id: UUID) -> Appoint
     return appointment
 
 
-async def cancel_as_office(session: AsyncSession, appointment: Appointment, reason: str) -> None:
-    """Cancel a locked appointment, and tell the resident by every available channel."""
-    check_is_booked(appointment)
-    appointment.cancellation_reason = reason
-    appointment.needs_call = bool(appointment.contact) and not is_email_address(appointment.contact)
-    await record_cancellation(session, appointment)
-    await notify_office_cancellation(session, appointment)
+async def cancel_as_office(
+    session: AsyncSession, reasons_by_appointment: Mapping[Appointment, str]
+) -> None:
+    """Cancel locked appointments, and tell the residents by every available channel."""
+    # A mail locks its recipient's rate limit counter. Those locks are taken in one order, and
+    # before the notification log's.
+    appointments = sorted(reasons_by_appointment, key=lambda appointment: appointment.contact)
+    for appointment in appointments:
+        check_is_booked(appointment)
+        contact = appointment.contact
+        appointment.cancellation_reason = reasons_by_appointment[appointment]
+        appointment.needs_call = bool(contact) and not is_email_address(contact)
+        await record_cancellation(session, appointment)
+    for appointment in appointments:
+        await notify_office_cancellation(session, appointment)
 
 
 async def cancel_with_reason(
     session: AsyncSession, appointment_id: UUID, reason: str
 ) -> Appointment:
     appointment = await lock_appointment(session, Appointment.id == appointment_id)
-    await cancel_as_office(session, appointment, reason)
+    await cancel_as_office(session, {appointment: reason})
     return appointment

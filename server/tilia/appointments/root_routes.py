@@ -6,7 +6,6 @@ from jinja2 import Environment, PackageLoader
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.appointments import messages, service
-from tilia.appointments.dependencies import SEND_MAIL
 from tilia.appointments.errors import ConflictError
 from tilia.appointments.models import Appointment, AppointmentStatus
 from tilia.core.database import DatabaseSession
@@ -15,6 +14,7 @@ from tilia.core.language import Language, LocalizedText, RequestLanguage
 from tilia.core.rate_limit import limit_address_writes
 from tilia.core.schemas import ShortText
 from tilia.district.service import get_time_zone
+from tilia.mail.dependencies import SEND_MAIL
 
 QUESTION = LocalizedText(en="Cancel this appointment?", cs="Zrušit tuto rezervaci?")
 BUTTON_LABEL = LocalizedText(en="Cancel appointment", cs="Zrušit rezervaci")

@@ -4,7 +4,6 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from tilia.appointments import availability, counters, service
-from tilia.appointments.dependencies import SEND_MAIL
 from tilia.appointments.models import Counter
 from tilia.appointments.schemas import (
     AppointmentCreate,
@@ -22,6 +21,7 @@ from tilia.core.pagination import Page
 from tilia.core.rate_limit import AddressHash
 from tilia.core.response_cache import CachedRoute
 from tilia.core.schemas import Day
+from tilia.mail.dependencies import SEND_MAIL
 
 CounterIdQuery = Annotated[UUID, Query(alias="counterId")]
 

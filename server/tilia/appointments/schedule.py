@@ -8,6 +8,7 @@ from zoneinfo import ZoneInfo
 
 from tilia.appointments import errors
 from tilia.appointments.admin_schemas import OpeningPeriod
+from tilia.core.days import get_day_start
 
 
 class Interval(NamedTuple):
@@ -21,8 +22,8 @@ class Interval(NamedTuple):
 
 
 def build_day_interval(day: date, time_zone: ZoneInfo) -> Interval:
-    start = datetime.combine(day, time.min, time_zone)
-    return Interval(start.astimezone(UTC), (start + timedelta(days=1)).astimezone(UTC))
+    next_day = day + timedelta(days=1)
+    return Interval(get_day_start(day, time_zone), get_day_start(next_day, time_zone))
 
 
 def list_opening_times(

@@ -1,6 +1,7 @@
 """Booking, moving and cancelling.
 
-Locks are always taken in this order: device, contact, counter, appointment.
+Locks are always taken in this order: device, contact, counter, appointment, mail recipient,
+notification log.
 """
 
 import secrets

@@ -13,6 +13,7 @@ class AuditAction(StrEnum):
     CREATED = "created"
     UPDATED = "updated"
     DELETED = "deleted"
+    EXPORTED = "exported"
 
 
 class AuditEntry(Entity):
@@ -27,7 +28,7 @@ class AuditEntry(Entity):
     staff_id: Mapped[UUID] = mapped_column(ForeignKey(StaffMember.id), index=True)
     action: Mapped[AuditAction]
     table_name: Mapped[str]
-    # NULL for a statement that changed rows by a filter.
+    # NULL for an export, and for a statement that changed rows by a filter.
     row_id: Mapped[UUID | None]
     label: Mapped[str | None]
     changed_fields: Mapped[list[str]] = mapped_column(ARRAY(Text))

@@ -7,6 +7,7 @@ from typing import Self
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.cleaning.models import CleaningSlot
+from tilia.core.days import get_day_end
 from tilia.core.language import Language, LocalizedText
 from tilia.district.service import get_current_date, get_time_zone
 from tilia.notifications.models import Topic
@@ -110,7 +111,5 @@ async def announce_change(
         title=fill_template(title, street_name, previous, current),
         body=fill_template(body, street_name, previous, current),
         streets=[street_name],
-        expires_at=datetime.datetime.combine(
-            last_day, datetime.time.max, await get_time_zone(session)
-        ),
+        expires_at=get_day_end(last_day, await get_time_zone(session)),
     )

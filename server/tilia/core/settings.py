@@ -36,6 +36,7 @@ class Settings(BaseSettings):
     address_writes_per_hour: PositiveInt = 600
     address_bookings_per_day: PositiveInt = 30
     retention_days: PositiveInt = 365
+    audit_retention_days: PositiveInt = 3 * 365
 
 
 @cache

@@ -16,6 +16,8 @@ from tilia.core.schemas import (
     WebUrl,
 )
 
+DEFAULT_TIME_ZONE = "Europe/Prague"
+
 
 def check_time_zone(time_zone: str) -> str:
     if time_zone not in available_timezones():
@@ -39,7 +41,7 @@ class DistrictWrite(ApiModel):
     name: Title | None = None
     lat: Latitude | None = None
     lng: Longitude | None = None
-    time_zone: Annotated[ShortText, AfterValidator(check_time_zone)] = "Europe/Prague"
+    time_zone: Annotated[ShortText, AfterValidator(check_time_zone)] = DEFAULT_TIME_ZONE
     holiday_country: Annotated[ShortText, AfterValidator(check_holiday_country)] = "CZ"
     office_email: EmailAddress | None = None
     office_language: Language = Language.CS

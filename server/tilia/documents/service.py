@@ -24,7 +24,10 @@ async def store_document(session: AsyncSession, pdf: ProcessedPdf) -> Document:
 
 async def get_referenced_document(session: AsyncSession, document_id: UUID) -> Document:
     """Return the document that a form names. Clean-up removes an unsaved upload after a day."""
-    document = await session.get(Document, document_id)
+    # FOR KEY SHARE: a concurrent clean-up must not invalidate the caller's foreign key.
+    document = await session.get(
+        Document, document_id, with_for_update={"read": True, "key_share": True}
+    )
     if document is None:
         raise UnknownDocumentError(f"documentId {document_id} does not exist")
     return document

@@ -1,20 +1,13 @@
 """Event times in the district's time zone."""
 
-from datetime import UTC, date, datetime, time, timedelta
+from datetime import UTC, date, timedelta
 from zoneinfo import ZoneInfo
 
+from tilia.core.days import get_day_end, get_day_start
 from tilia.events.errors import RepeatRangeError
 from tilia.events.schemas import EventWrite
 
 MAX_REPEAT_WEEK_COUNT = 104
-
-
-def get_day_start(day: date, time_zone: ZoneInfo) -> datetime:
-    return datetime.combine(day, time.min, time_zone).astimezone(UTC)
-
-
-def get_day_end(day: date, time_zone: ZoneInfo) -> datetime:
-    return get_day_start(day + timedelta(days=1), time_zone) - timedelta(seconds=1)
 
 
 def align_all_day_times(values: EventWrite, time_zone: ZoneInfo) -> EventWrite:

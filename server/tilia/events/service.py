@@ -6,17 +6,13 @@ from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.core.clock import get_current_time
+from tilia.core.days import get_day_end, get_day_start
 from tilia.core.entities import add_entity, get_entity, update_entity
 from tilia.core.pagination import PageRequest, fetch_page
 from tilia.core.search import build_word_filter
 from tilia.district.service import get_time_zone
 from tilia.events.models import Event, EventCategory
-from tilia.events.schedule import (
-    align_all_day_times,
-    expand_weekly_repeats,
-    get_day_end,
-    get_day_start,
-)
+from tilia.events.schedule import align_all_day_times, expand_weekly_repeats
 from tilia.events.schemas import EventWrite
 
 

@@ -2,6 +2,7 @@
 
 from fastapi import APIRouter
 
+from tilia.audit.exports import record_export
 from tilia.core.database import DatabaseSession
 from tilia.installs import erasure, export
 from tilia.installs.schemas import ResidentLookup, ResidentRecords
@@ -15,6 +16,7 @@ router = APIRouter(prefix="/residents", dependencies=[REQUIRE_ADMINISTRATOR])
 async def export_resident_records(
     lookup: ResidentLookup, session: DatabaseSession
 ) -> ResidentRecords:
+    await record_export(session, "residents")
     return await export.export_records(session, RecordScope.from_contact(lookup.contact))
 
 

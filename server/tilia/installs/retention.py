@@ -1,12 +1,13 @@
 from datetime import datetime, timedelta
 
-from sqlalchemy import delete, or_, select, update
+from sqlalchemy import delete, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.appointments.models import Appointment
 from tilia.appointments.privacy import anonymize_appointments
 from tilia.core.clock import get_current_time
 from tilia.core.database import open_transaction
+from tilia.core.redaction import redact_text
 from tilia.core.settings import get_settings
 from tilia.mail.models import OutboxMail
 from tilia.notifications.models import Notification, Subscription
@@ -17,14 +18,17 @@ from tilia.suggestions.models import Suggestion
 
 
 async def anonymize_suggestions(session: AsyncSession, created_before: datetime) -> None:
-    await session.execute(
-        update(Suggestion)
+    suggestions = await session.scalars(
+        select(Suggestion)
         .where(
             Suggestion.created_at < created_before,
             or_(Suggestion.email.is_not(None), Suggestion.install_hash.is_not(None)),
         )
-        .values(email=None, install_hash=None, idempotency_key=None)
+        .with_for_update()
     )
+    for suggestion in suggestions:
+        suggestion.email = suggestion.install_hash = suggestion.idempotency_key = None
+        suggestion.text = redact_text(suggestion.text)
 
 
 async def delete_rejected_places(session: AsyncSession, rejected_before: datetime) -> None:

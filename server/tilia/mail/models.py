@@ -24,6 +24,8 @@ class OutboxMail(Entity):
     __tablename__ = "outbox_mails"
 
     recipient: Mapped[str] = mapped_column(index=True)
+    # The appointment or suggestion that the mail is about. Erasing it deletes the mail.
+    record_id: Mapped[UUID | None]
     reply_to: Mapped[str | None]
     subject: Mapped[str]
     text: Mapped[str]

@@ -4,6 +4,7 @@ import asyncio
 from collections.abc import Iterable
 from dataclasses import asdict, dataclass
 from datetime import timedelta
+from uuid import UUID
 
 import structlog
 from anyio import to_thread
@@ -42,6 +43,7 @@ async def enqueue_mail(
     text: str,
     attachments: Iterable[MailAttachment] = (),
     reply_to: str | None = None,
+    record_id: UUID | None = None,
     is_rate_limited: bool = True,
 ) -> None:
     """Store a plain-text mail. Beyond the recipient's daily limit it is dropped and logged."""
@@ -55,6 +57,7 @@ async def enqueue_mail(
         OutboxMail(
             recipient=recipient,
             reply_to=reply_to,
+            record_id=record_id,
             # A header cannot contain a line break.
             subject=" ".join(subject.split()),
             text=text,

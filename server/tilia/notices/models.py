@@ -4,30 +4,17 @@ from uuid import UUID
 from sqlalchemy import (
     CheckConstraint,
     ColumnElement,
-    Date,
     ForeignKey,
     and_,
-    cast,
-    func,
     or_,
-    select,
 )
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from tilia.core.clock import get_current_time
 from tilia.core.models import Entity, PublicContent, PublishableEntity
 from tilia.core.search import declare_search_index, declare_search_text
 from tilia.departments.models import Department
-from tilia.district.models import District
-from tilia.district.schemas import DistrictWrite
+from tilia.district.expressions import build_current_date
 from tilia.documents.models import Document
-
-
-def build_current_date() -> ColumnElement[date]:
-    """Return today's date in the district as an SQL expression."""
-    stored_time_zone = select(District.time_zone).scalar_subquery()
-    time_zone = func.coalesce(stored_time_zone, DistrictWrite.model_fields["time_zone"].default)
-    return cast(func.timezone(time_zone, get_current_time()), Date)
 
 
 class NoticeAttachment(PublicContent, Entity):

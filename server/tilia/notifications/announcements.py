@@ -2,9 +2,8 @@
 
 import html
 import re
-from collections.abc import Callable, Sequence
-from datetime import UTC, datetime, time
-from typing import Any
+from collections.abc import Sequence
+from zoneinfo import ZoneInfo
 
 import nh3
 from sqlalchemy import Text, any_, cast, exists, literal, select, update
@@ -14,14 +13,17 @@ from sqlalchemy.orm import Session
 from tilia.alerts.models import EmergencyAlert
 from tilia.core.clock import get_current_time
 from tilia.core.database import open_transaction
+from tilia.core.days import get_day_end
 from tilia.core.language import LocalizedText
 from tilia.core.models import PublishableEntity
+from tilia.district.expressions import build_time_zone
 from tilia.events.models import Event
 from tilia.news.models import NewsItem
 from tilia.notices.models import Notice
 from tilia.notifications.log import Message, append_notifications
 from tilia.notifications.models import Notification, Topic
 
+ANNOUNCED_MODELS = (NewsItem, Event, Notice, EmergencyAlert)
 BLOCK_BOUNDARY = re.compile(r"<br>|</(?:p|div|h\d|li|td|th|blockquote|figcaption)>")
 NOTICE_BODY = LocalizedText(en="New on the notice board", cs="Nově na úřední desce")
 
@@ -45,8 +47,8 @@ def build_event_message(event: Event) -> Message:
     )
 
 
-def build_notice_message(notice: Notice) -> Message:
-    expires_at = datetime.combine(notice.remove_at, time.max, UTC) if notice.remove_at else None
+def build_notice_message(notice: Notice, time_zone: ZoneInfo) -> Message:
+    expires_at = get_day_end(notice.remove_at, time_zone) if notice.remove_at else None
     return Message(
         f"notices/{notice.id}", notice.title, NOTICE_BODY, Topic.NOTICES, expires_at=expires_at
     )
@@ -63,12 +65,18 @@ def build_alert_message(alert: EmergencyAlert) -> Message:
     )
 
 
-MESSAGE_BUILDERS: dict[type[PublishableEntity], Callable[[Any], Message]] = {
-    NewsItem: build_news_message,
-    Event: build_event_message,
-    Notice: build_notice_message,
-    EmergencyAlert: build_alert_message,
-}
+def build_message(session: Session, item: PublishableEntity) -> Message:
+    match item:
+        case NewsItem():
+            return build_news_message(item)
+        case Event():
+            return build_event_message(item)
+        case Notice():
+            time_zone_name = session.connection().execute(select(build_time_zone())).scalar_one()
+            return build_notice_message(item, ZoneInfo(time_zone_name))
+        case EmergencyAlert():
+            return build_alert_message(item)
+    raise TypeError(f"{type(item).__name__} is not in ANNOUNCED_MODELS")
 
 
 def build_deduplication_key(item: PublishableEntity) -> str:
@@ -86,7 +94,7 @@ def is_announceable(session: Session, item: PublishableEntity) -> bool:
 def announce_item(session: Session, item: PublishableEntity) -> None:
     """Log the item's notification, or update it for the devices that have not fetched it yet."""
     key = build_deduplication_key(item)
-    values = MESSAGE_BUILDERS[type(item)](item).build_column_values()
+    values = build_message(session, item).build_column_values()
     result = session.connection().execute(
         update(Notification).where(Notification.deduplication_key == key).values(values)
     )
@@ -109,7 +117,7 @@ def withdraw_announcements(session: Session, items: Sequence[PublishableEntity])
 
 async def announce_scheduled_items() -> None:
     """Announce the items whose publishing time has come since they were saved."""
-    for model in MESSAGE_BUILDERS:
+    for model in ANNOUNCED_MODELS:
         key = f"{model.__tablename__}:" + cast(model.id, Text)
         statement = select(model).where(
             model.notify_residents,

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 
 from tilia.core.models import PublishableEntity
 from tilia.notifications.announcements import (
-    MESSAGE_BUILDERS,
+    ANNOUNCED_MODELS,
     announce_item,
     is_announceable,
     withdraw_announcements,
@@ -15,8 +15,7 @@ from tilia.notifications.announcements import (
 
 
 def select_publishable_items(rows: Iterable[object]) -> list[PublishableEntity]:
-    models = tuple(MESSAGE_BUILDERS)
-    return [row for row in rows if isinstance(row, models)]
+    return [row for row in rows if isinstance(row, ANNOUNCED_MODELS)]
 
 
 @event.listens_for(Session, "after_flush")

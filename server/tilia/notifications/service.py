@@ -21,18 +21,15 @@ async def notify_topic(
     title: LocalizedText | str,
     body: LocalizedText | str,
     streets: Iterable[str] | None = None,
-    deduplication_key: str | None = None,
     expires_at: datetime | None = None,
 ) -> None:
     """Notify the subscribers of `topic`; with `streets`, only those who saved one of them.
 
-    A repeated `deduplication_key` is ignored. Nothing is delivered after `expires_at`.
+    Nothing is delivered after `expires_at`.
     """
     values = Message(path, title, body, topic, streets, expires_at).build_column_values()
     await session.flush()
-    await session.run_sync(
-        append_notifications, [{**values, "deduplication_key": deduplication_key}]
-    )
+    await session.run_sync(append_notifications, [values])
 
 
 async def notify_devices(

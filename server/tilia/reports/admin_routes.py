@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Query
 from fastapi.responses import StreamingResponse
 
+from tilia.audit.exports import record_export
 from tilia.core.database import DatabaseSession
 from tilia.core.entities import check_version, get_entity, update_entity
 from tilia.core.language import Language
@@ -55,8 +56,9 @@ async def list_report_pins(
 
 @router.get("/reports/export", response_class=StreamingResponse)
 async def export_reports(
-    report_filter: RequestedFilter, language: Language = Language.EN
+    session: DatabaseSession, report_filter: RequestedFilter, language: Language = Language.EN
 ) -> StreamingResponse:
+    await record_export(session, "reports")
     return StreamingResponse(
         export.stream_reports_csv(report_filter, language),
         media_type="text/csv",

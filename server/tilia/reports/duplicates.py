@@ -9,10 +9,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.reports.models import OPEN_STATUSES, Report, ReportCategory, ReportFollower
 from tilia.reports.service import get_report, select_reports
+from tilia.streets.geometry import METERS_PER_LATITUDE_DEGREE
 
 DUPLICATE_RADIUS_METERS = 100
 MAX_NEARBY_COUNT = 10
-METERS_PER_DEGREE = 111_195
 
 
 def build_discoverable_filter() -> ColumnElement[bool]:
@@ -40,9 +40,11 @@ async def list_nearby_reports(
     lat_offset = Report.lat - lat
     lng_offset = (Report.lng - lng) * math.cos(math.radians(lat))
     # Rounding keeps the squares of tiny offsets from raising an underflow error in PostgreSQL.
-    north, east = (func.round(offset * METERS_PER_DEGREE) for offset in (lat_offset, lng_offset))
+    north, east = (
+        func.round(offset * METERS_PER_LATITUDE_DEGREE) for offset in (lat_offset, lng_offset)
+    )
     distance = func.sqrt(north * north + east * east)
-    radius_degrees = DUPLICATE_RADIUS_METERS / METERS_PER_DEGREE
+    radius_degrees = DUPLICATE_RADIUS_METERS / METERS_PER_LATITUDE_DEGREE
     rows = await session.execute(
         select_reports(
             build_discoverable_filter(),

@@ -2,10 +2,12 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, Row, and_, or_, select, true
+from sqlalchemy import ColumnElement, Row, and_, false, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
+from tilia.core.contact import normalize_contact
+from tilia.core.errors import FieldError
 from tilia.core.pagination import PageRequest, fetch_page
 from tilia.core.search import build_word_filter
 from tilia.reports.admin_schemas import (
@@ -40,6 +42,13 @@ def build_queue_filter(queue: ReportQueue) -> ColumnElement[bool]:
     return and_(is_in_queue, Report.original_id.is_(None))
 
 
+def build_contact_filter(query: str) -> ColumnElement[bool]:
+    try:
+        return Report.contact == normalize_contact(query)
+    except FieldError:
+        return false()
+
+
 def build_report_filter(values: ReportFilter) -> ColumnElement[bool]:
     filters = []
     if values.queue:
@@ -50,7 +59,7 @@ def build_report_filter(values: ReportFilter) -> ColumnElement[bool]:
         filters.append(Report.department_id == values.department_id)
     if values.query:
         has_words = build_word_filter(values.query, Report.search_text)
-        filters.append(or_(has_words, Report.contact == values.query))
+        filters.append(or_(has_words, build_contact_filter(values.query)))
     return and_(true(), *filters)
 
 

@@ -93,6 +93,11 @@ async def find_street_name(session: AsyncSession, values: ReportWrite) -> str | 
     return street.name if street else None
 
 
+def build_search_text(report: Report) -> str:
+    searched_values = (report.number, report.description, report.address, report.street)
+    return normalize_search_text(" ".join(filter(None, searched_values)))
+
+
 async def create_report(
     session: AsyncSession,
     values: ReportWrite,
@@ -112,12 +117,10 @@ async def create_report(
     # Allocated after the slow steps, because it serializes the creation of all reports.
     number = await allocate_report_number(session)
     now = get_current_time()
-    searched_values = (number, values.description, values.address, street)
     report = Report(
         **values.model_dump(include=set(ReportWrite.model_fields)),
         number=number,
         street=street,
-        search_text=normalize_search_text(" ".join(filter(None, searched_values))),
         status=ReportStatus.SENT,
         install_hash=install_hash,
         idempotency_key=idempotency_key,
@@ -127,4 +130,5 @@ async def create_report(
         department=None,
         original=None,
     )
+    report.search_text = build_search_text(report)
     return await add_entity(session, report)

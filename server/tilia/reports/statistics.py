@@ -1,11 +1,12 @@
 """Counts and trends for the back office. A merged duplicate counts as part of its original."""
 
-from datetime import date, datetime, time, timedelta
+from datetime import date, timedelta
 
 from sqlalchemy import ColumnElement, Date, and_, cast, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.core.clock import get_current_time
+from tilia.core.days import get_day_start
 from tilia.core.schemas import ApiModel
 from tilia.district.service import get_time_zone
 from tilia.reports.models import OPEN_STATUSES, Report, ReportStatus
@@ -65,7 +66,7 @@ async def get_report_trend(session: AsyncSession, day_count: int = 30) -> Report
     """Return the last `day_count` district days, oldest first and including today."""
     time_zone = await get_time_zone(session)
     first_day = get_current_time().astimezone(time_zone).date() - timedelta(days=day_count - 1)
-    start = datetime.combine(first_day, time.min, time_zone)
+    start = get_day_start(first_day, time_zone)
 
     received_day = cast(func.timezone(time_zone.key, Report.created_at), Date).label("day")
     received_rows = await session.execute(

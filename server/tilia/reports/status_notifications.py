@@ -25,12 +25,20 @@ def build_public_summary(report: Report) -> LocalizedText:
 
 async def list_recipients(session: AsyncSession, report: Report) -> dict[str, Report]:
     """Map each interested device to the one report that it knows: `report` or a duplicate."""
-    is_related = or_(Report.id == report.id, Report.original_id == report.id)
+    # The share locks make a concurrent erase wait, and so delete the notifications too.
+    duplicates = await session.scalars(
+        select(Report)
+        .where(Report.original_id == report.id)
+        .order_by(Report.id)
+        .with_for_update(read=True)
+    )
     followed_rows = await session.execute(
-        select(ReportFollower.install_hash, Report).join(Report).where(is_related)
+        select(ReportFollower.install_hash, Report)
+        .join(Report)
+        .where(or_(Report.id == report.id, Report.original_id == report.id))
+        .with_for_update(read=True, of=ReportFollower)
     )
     reports_by_device = dict(followed_rows.all())
-    duplicates = await session.scalars(select(Report).where(Report.original_id == report.id))
     # A device's own report takes precedence over one that it follows.
     for own_report in (*duplicates, report):
         if own_report.install_hash:

@@ -61,14 +61,13 @@ async def change_status(
 ) -> None:
     shared_place.status = status
     await session.flush()
-    if shared_place.install_hash:
-        await notify_devices(
-            session,
-            [shared_place.install_hash],
-            path="my-places",
-            title=NOTIFICATION_TITLES[status],
-            body=shared_place.name,
-        )
+    await notify_devices(
+        session,
+        [shared_place.install_hash],
+        path="my-places",
+        title=NOTIFICATION_TITLES[status],
+        body=shared_place.name,
+    )
 
 
 async def approve_shared_place(session: AsyncSession, shared_place_id: UUID) -> SharedPlace:

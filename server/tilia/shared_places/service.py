@@ -55,6 +55,10 @@ async def get_own_shared_place(
 
 async def delete_shared_place(session: AsyncSession, shared_place: SharedPlace) -> None:
     """Delete the submission, its photo and its public copy."""
+    # Moderation locks the submission before its public copy; the reverse order would deadlock.
+    await session.execute(
+        select(SharedPlace.id).where(SharedPlace.id == shared_place.id).with_for_update()
+    )
     # The foreign key cascades too, but only an ORM statement clears the response cache.
     await delete_public_copy(session, shared_place.id)
     if shared_place.photo_url:

@@ -1,12 +1,12 @@
 from uuid import UUID
 
-from fastapi import APIRouter, BackgroundTasks, Request, Response
+from fastapi import APIRouter, Request, Response
 
 from tilia.core.database import DatabaseSession
 from tilia.core.entities import check_version, get_entity
 from tilia.core.pagination import Page, RequestedPage
 from tilia.core.schemas import ShortText
-from tilia.mail.service import send_pending_mail
+from tilia.mail.dependencies import SEND_MAIL
 from tilia.staff import auth_routes, authentication, service
 from tilia.staff.dependencies import REQUIRE_ADMINISTRATOR, REQUIRE_STAFF, CurrentStaff
 from tilia.staff.models import StaffMember
@@ -42,13 +42,12 @@ async def list_staff_members(
     return Page[StaffMemberRead].from_rows(staff_members, next_cursor)
 
 
-@staff_router.post("", status_code=201)
+@staff_router.post("", status_code=201, dependencies=[SEND_MAIL])
 async def invite_staff_member(
-    values: StaffMemberWrite, session: DatabaseSession, background_tasks: BackgroundTasks
+    values: StaffMemberWrite, session: DatabaseSession
 ) -> StaffMemberRead:
     staff_member = await service.create_staff_member(session, values)
     await service.send_invitation(session, staff_member)
-    background_tasks.add_task(send_pending_mail)
     return StaffMemberRead.model_validate(staff_member)
 
 
@@ -67,12 +66,9 @@ async def update_staff_member(
     return StaffMemberRead.model_validate(staff_member)
 
 
-@staff_router.post("/{id}/invitation", status_code=204)
-async def resend_invitation(
-    id: UUID, session: DatabaseSession, background_tasks: BackgroundTasks
-) -> None:
+@staff_router.post("/{id}/invitation", status_code=204, dependencies=[SEND_MAIL])
+async def resend_invitation(id: UUID, session: DatabaseSession) -> None:
     await service.send_invitation(session, await get_entity(session, StaffMember, id))
-    background_tasks.add_task(send_pending_mail)
 
 
 router = APIRouter()

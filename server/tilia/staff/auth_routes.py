@@ -2,14 +2,14 @@
 
 from uuid import UUID
 
-from fastapi import APIRouter, BackgroundTasks, Depends, Request, Response
+from fastapi import APIRouter, Depends, Request, Response
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.core.database import DatabaseSession
 from tilia.core.rate_limit import AddressHash
-from tilia.mail.service import send_pending_mail
+from tilia.mail.dependencies import SEND_MAIL
 from tilia.staff import authentication, tokens
-from tilia.staff.dependencies import CSRF_COOKIE, SESSION_COOKIE
+from tilia.staff.dependencies import BROWSER_COOKIE, CSRF_COOKIE, SESSION_COOKIE
 from tilia.staff.schemas import Credentials, PasswordReset, PasswordResetRequest, StaffMemberRead
 
 
@@ -26,6 +26,14 @@ async def start_session(session: AsyncSession, response: Response, staff_id: UUI
     # The back office's script reads this cookie and repeats it in a header.
     csrf_token = tokens.derive_csrf_token(token)
     response.set_cookie(CSRF_COOKIE, csrf_token, secure=True, samesite="strict")
+    response.set_cookie(
+        BROWSER_COOKIE,
+        await tokens.create_browser_token(session, staff_id),
+        max_age=int(tokens.BROWSER_TOKEN_LIFETIME.total_seconds()),
+        httponly=True,
+        secure=True,
+        samesite="strict",
+    )
 
 
 async def end_session(session: AsyncSession, request: Request, response: Response) -> None:
@@ -36,19 +44,17 @@ async def end_session(session: AsyncSession, request: Request, response: Respons
 
 @router.post("/sign-in")
 async def sign_in(
-    credentials: Credentials, response: Response, session: DatabaseSession
+    credentials: Credentials, request: Request, response: Response, session: DatabaseSession
 ) -> StaffMemberRead:
-    staff_member = await authentication.authenticate_staff(session, credentials)
+    browser_token = request.cookies.get(BROWSER_COOKIE, "")
+    staff_member = await authentication.authenticate_staff(session, credentials, browser_token)
     await start_session(session, response, staff_member.id)
     return StaffMemberRead.model_validate(staff_member)
 
 
-@router.post("/password-reset-requests", status_code=204)
-async def request_password_reset(
-    values: PasswordResetRequest, session: DatabaseSession, background_tasks: BackgroundTasks
-) -> None:
+@router.post("/password-reset-requests", status_code=204, dependencies=[SEND_MAIL])
+async def request_password_reset(values: PasswordResetRequest, session: DatabaseSession) -> None:
     await authentication.request_password_reset(session, values.email)
-    background_tasks.add_task(send_pending_mail)
 
 
 @router.post("/password-resets")

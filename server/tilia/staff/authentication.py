@@ -10,7 +10,7 @@ from tilia.audit.listeners import set_audit_author
 from tilia.core.database import open_transaction
 from tilia.core.rate_limit import RateLimit, RateLimitCounter, consume_rate_limit, hash_subject
 from tilia.staff import errors, tokens
-from tilia.staff.models import PasswordToken, StaffMember
+from tilia.staff.models import BrowserToken, PasswordToken, StaffMember
 from tilia.staff.password_mail import RESET_MAIL, enqueue_password_mail
 from tilia.staff.passwords import hash_password, verify_password
 from tilia.staff.schemas import Credentials, PasswordChange, PasswordReset
@@ -35,10 +35,10 @@ async def count_attempt(limit: RateLimit, subject: str) -> None:
         await consume_rate_limit(session, limit, subject)
 
 
-async def clear_account_attempts(session: AsyncSession, email: str) -> None:
+async def clear_account_attempts(session: AsyncSession, subject: str) -> None:
     await session.execute(
         delete(RateLimitCounter).where(
-            RateLimitCounter.subject == hash_subject(email),
+            RateLimitCounter.subject == subject,
             RateLimitCounter.name == ACCOUNT_ATTEMPT_LIMIT.name,
         )
     )
@@ -52,16 +52,29 @@ async def lock_unchanged_account(session: AsyncSession, snapshot: StaffMember) -
     return account
 
 
-async def authenticate_staff(session: AsyncSession, credentials: Credentials) -> StaffMember:
-    await count_attempt(ACCOUNT_ATTEMPT_LIMIT, hash_subject(credentials.email))
+async def get_attempt_subject(session: AsyncSession, email: str, browser_token: str) -> str:
+    """Return the rate limit subject of a sign-in to the account `email`.
+
+    A browser in which the account has signed in has a counter of its own, so that failures
+    elsewhere cannot lock the account's owner out. All other browsers share one counter.
+    """
+    owner = await tokens.find_token_owner(session, BrowserToken, browser_token)
+    return hash_subject(browser_token if owner and owner.email == email else email)
+
+
+async def authenticate_staff(
+    session: AsyncSession, credentials: Credentials, browser_token: str
+) -> StaffMember:
     # No connection is held while the password waits for a hashing thread.
     async with open_transaction() as lookup_session:
         snapshot = await find_staff_member(lookup_session, credentials.email)
+        subject = await get_attempt_subject(lookup_session, credentials.email, browser_token)
+    await count_attempt(ACCOUNT_ATTEMPT_LIMIT, subject)
     password_hash = snapshot.password_hash if snapshot else None
     if not await verify_password(password_hash, credentials.password) or snapshot is None:
         raise errors.InvalidCredentialsError("email or password is incorrect")
     staff_member = await lock_unchanged_account(session, snapshot)
-    await clear_account_attempts(session, staff_member.email)
+    await clear_account_attempts(session, subject)
     return staff_member
 
 
@@ -70,14 +83,14 @@ async def replace_password(session: AsyncSession, staff_id: UUID, password: str)
     staff_member = await session.get_one(StaffMember, staff_id)
     staff_member.password_hash = await hash_password(password)
     await tokens.revoke_all_tokens(session, staff_id)
-    await clear_account_attempts(session, staff_member.email)
+    await clear_account_attempts(session, hash_subject(staff_member.email))
     return staff_member
 
 
 async def change_password(
     session: AsyncSession, staff_member: StaffMember, values: PasswordChange
 ) -> None:
-    await count_attempt(ACCOUNT_ATTEMPT_LIMIT, hash_subject(staff_member.email))
+    await count_attempt(ACCOUNT_ATTEMPT_LIMIT, hash_subject(str(staff_member.id)))
     if not await verify_password(staff_member.password_hash, values.current_password):
         raise errors.CurrentPasswordError("current_password is incorrect")
     await lock_unchanged_account(session, staff_member)

@@ -15,6 +15,7 @@ from tilia.staff.models import StaffMember, StaffRole, StaffSession
 # The prefix makes a browser refuse the cookie from a subdomain or without Secure.
 SESSION_COOKIE = "__Host-tilia-session"
 CSRF_COOKIE = "__Host-tilia-csrf"
+BROWSER_COOKIE = "__Host-tilia-browser"
 CSRF_HEADER = "X-CSRF-Token"
 
 

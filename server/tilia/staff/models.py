@@ -51,3 +51,9 @@ class PasswordToken(StaffToken):
     """The secret of an invitation or a password reset link."""
 
     __tablename__ = "password_tokens"
+
+
+class BrowserToken(StaffToken):
+    """Marks a browser in which the account has signed in. It grants no access."""
+
+    __tablename__ = "browser_tokens"

@@ -1,4 +1,4 @@
-"""Session and password tokens."""
+"""Session, password and browser tokens."""
 
 import hmac
 import secrets
@@ -11,10 +11,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.core.clock import get_current_time
 from tilia.core.database import open_transaction
-from tilia.staff.models import PasswordToken, StaffMember, StaffSession, StaffToken
+from tilia.staff.models import BrowserToken, PasswordToken, StaffMember, StaffSession, StaffToken
 
 SESSION_LIFETIME = timedelta(hours=12)
-TOKEN_MODELS = (StaffSession, PasswordToken)
+BROWSER_TOKEN_LIFETIME = timedelta(days=90)
+TOKEN_MODELS = (StaffSession, PasswordToken, BrowserToken)
 
 
 def hash_token(token: str) -> str:
@@ -38,6 +39,10 @@ async def issue_token(
 
 async def create_session_token(session: AsyncSession, staff_id: UUID) -> str:
     return await issue_token(session, StaffSession, staff_id, SESSION_LIFETIME)
+
+
+async def create_browser_token(session: AsyncSession, staff_id: UUID) -> str:
+    return await issue_token(session, BrowserToken, staff_id, BROWSER_TOKEN_LIFETIME)
 
 
 async def find_token_owner(

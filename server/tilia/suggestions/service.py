@@ -36,6 +36,7 @@ async def enqueue_office_mail(session: AsyncSession, suggestion: Suggestion) -> 
         session,
         recipient=district.office_email,
         reply_to=suggestion.email,
+        record_id=suggestion.id,
         subject=MAIL_SUBJECT.render_text(language),
         text=MAIL_TEXT.render_text(language, text=suggestion.text, email=email),
         # The limit protects addresses that residents type. The office must get every suggestion.

@@ -1,7 +1,7 @@
 import { Text } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IoAddCircle, IoCreate, IoReceipt, IoTrash } from 'react-icons/io5';
+import { IoAddCircle, IoCreate, IoDownload, IoReceipt, IoTrash } from 'react-icons/io5';
 
 import { listAuditEntries, type AuditEntryRead } from '../../api/generated';
 import { zAuditAction } from '../../api/generated/zod.gen';
@@ -16,6 +16,7 @@ const ACTION_STYLES = {
   created: { icon: IoAddCircle, tone: 'green' },
   updated: { icon: IoCreate, tone: 'blue' },
   deleted: { icon: IoTrash, tone: 'red' },
+  exported: { icon: IoDownload, tone: 'blue' },
 } as const;
 
 function AuditRow({ entry }: { entry: AuditEntryRead }): ReactElement {

@@ -3,7 +3,7 @@ import { defineTranslations } from '../../i18n/translations';
 const en = {
   title: 'Audit log',
   empty: 'Every change made in the back office is recorded here, with its author.',
-  actions: { created: 'Created', updated: 'Changed', deleted: 'Deleted' },
+  actions: { created: 'Created', updated: 'Changed', deleted: 'Deleted', exported: 'Exported' },
   tables: {
     appointments: 'Appointment',
     cleaning_slots: 'Street cleaning',
@@ -23,6 +23,7 @@ const en = {
     places: 'Place',
     reply_templates: 'Reply template',
     reports: 'Fault report',
+    residents: 'Resident’s data',
     shared_places: 'Shared place',
     staff_members: 'Staff account',
     streets: 'Street',
@@ -41,7 +42,12 @@ declare module '../../i18n/translations' {
 export default defineTranslations('audit', en, {
   title: 'Historie změn',
   empty: 'Zaznamená se tu každá změna ve správě i její autor.',
-  actions: { created: 'Vytvořeno', updated: 'Změněno', deleted: 'Smazáno' },
+  actions: {
+    created: 'Vytvořeno',
+    updated: 'Změněno',
+    deleted: 'Smazáno',
+    exported: 'Exportováno',
+  },
   tables: {
     appointments: 'Rezervace',
     cleaning_slots: 'Blokové čištění',
@@ -61,6 +67,7 @@ export default defineTranslations('audit', en, {
     places: 'Místo',
     reply_templates: 'Šablona odpovědi',
     reports: 'Hlášení závady',
+    residents: 'Údaje občana',
     shared_places: 'Sdílené místo',
     staff_members: 'Účet zaměstnance',
     streets: 'Ulice',

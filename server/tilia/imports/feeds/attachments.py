@@ -9,11 +9,12 @@ from sqlalchemy import or_, select
 from tilia.core.clock import get_current_time
 from tilia.core.database import open_transaction
 from tilia.core.errors import ProblemError
+from tilia.district.expressions import build_current_date
 from tilia.documents.pdf import MAX_MEGABYTES, ProcessedPdf, process_pdf
 from tilia.documents.service import store_document
 from tilia.imports.errors import FetchError
 from tilia.imports.feeds.fetching import FetchLimits, fetch_url
-from tilia.notices.models import Notice, NoticeAttachment, build_current_date
+from tilia.notices.models import Notice, NoticeAttachment
 
 ATTACHMENT_LIMITS = FetchLimits(max_megabytes=MAX_MEGABYTES, timeout_seconds=120)
 BATCH_SIZE = 30

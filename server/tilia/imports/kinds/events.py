@@ -3,9 +3,9 @@ from typing import ClassVar
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tilia.core.days import get_day_end, get_day_start
 from tilia.events import service
 from tilia.events.models import Event
-from tilia.events.schedule import get_day_end, get_day_start
 from tilia.events.schemas import EventWrite
 from tilia.imports import fields
 from tilia.imports.fields import ImportField
