@@ -15,6 +15,7 @@ from tilia.core.database import run_with_database
 from tilia.core.settings import Settings, get_settings
 from tilia.features import import_feature_modules, load_models
 from tilia.migrations import upgrade_database
+from tilia.notifications.socket_protocol import BoundedWebSocketProtocol
 from tilia.worker import run_worker
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
@@ -50,6 +51,7 @@ def serve_api(
         log_level="warning",
         server_header=False,
         timeout_graceful_shutdown=10,
+        ws=BoundedWebSocketProtocol,
         # Compression doubles the memory of a socket, and clients send nothing.
         ws_per_message_deflate=False,
         ws_max_size=1024,
