@@ -148,3 +148,12 @@ async def test_erase_deletes_waiting_mail_about_a_suggestion_without_email(
     await resident.delete(INSTALL_URL)
 
     assert await find_tables_containing("tram times") == set()
+
+
+@pytest.mark.parametrize(
+    "path", ["installs/me", "appointments", "reports", "admin/reports", "admin/reports/export"]
+)
+async def test_response_with_resident_data_forbids_caching(clerk, path):
+    response = await clerk.get(f"/api/v1/{path}")
+
+    assert (response.status_code, response.headers["Cache-Control"]) == (200, "no-store")

@@ -4,7 +4,7 @@ from hashlib import sha256
 from typing import Annotated, TypeVar
 from uuid import UUID
 
-from fastapi import Depends, Header
+from fastapi import Depends, Header, Response
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -30,11 +30,14 @@ def hash_install_id(install_id: UUID) -> str:
 
 
 async def get_install_hash(
+    response: Response,
     # Optional in the OpenAPI file: the app's HTTP client adds it to every request.
     x_install_id: Annotated[UUID | None, Header()] = None,
 ) -> str:
     if x_install_id is None:
         raise MissingInstallIdError("header X-Install-Id is required")
+    # A phone's HTTP cache would keep the resident's records after an erase.
+    response.headers["Cache-Control"] = "no-store"
     return hash_install_id(x_install_id)
 
 

@@ -1,4 +1,4 @@
-from fastapi import APIRouter, Response
+from fastapi import APIRouter
 
 from tilia.core.database import DatabaseSession
 from tilia.core.install_id import InstallHash
@@ -14,9 +14,7 @@ async def export_install(
     session: DatabaseSession,
     install_hash: InstallHash,
     language: RequestLanguage,
-    response: Response,
 ) -> InstallRecords:
-    response.headers["Cache-Control"] = "no-store"
     return await export.export_install(session, install_hash, language)
 
 

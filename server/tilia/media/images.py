@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from io import BytesIO
 from tempfile import TemporaryFile
 
-from PIL import Image, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageOps, UnidentifiedImageError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.media import errors
@@ -27,6 +27,18 @@ class ProcessedImage:
     thumbnail_content: bytes
 
 
+def convert_to_upright_rgba(image: Image.Image) -> Image.Image:
+    orientation = image.getexif().get(ExifTags.Base.Orientation)
+    if image.mode == "I;16":
+        # `convert` clips 16-bit samples to 255 instead of scaling them.
+        image = image.point(lambda sample: sample / 256)
+    rgba_image = image.convert("RGBA")
+    # `exif_transpose` serializes all tags again, which fails on a malformed one.
+    rgba_image.info.clear()
+    rgba_image.getexif()[ExifTags.Base.Orientation] = orientation
+    return ImageOps.exif_transpose(rgba_image)
+
+
 def decode_image(content: bytes) -> Image.Image:
     resolution_error = errors.ImageResolutionError(
         f"image exceeds {MAX_MEGAPIXELS} megapixels", megapixels=MAX_MEGAPIXELS
@@ -36,7 +48,7 @@ def decode_image(content: bytes) -> Image.Image:
         if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
             raise resolution_error
         image.thumbnail((IMAGE_SIDE_PIXELS, IMAGE_SIDE_PIXELS))
-        return ImageOps.exif_transpose(image).convert("RGBA")
+        return convert_to_upright_rgba(image)
     except Image.DecompressionBombError as error:
         raise resolution_error from error
     except UnidentifiedImageError as error:

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Query
 
 from tilia.core.database import DatabaseSession
 from tilia.core.install_id import InstallHash
@@ -16,10 +16,8 @@ async def list_notifications(
     session: DatabaseSession,
     install_hash: InstallHash,
     language: RequestLanguage,
-    response: Response,
     cursor: Annotated[str | None, Query(pattern=r"^[0-9]{1,18}$")] = None,
 ) -> NotificationFeed:
-    response.headers["Cache-Control"] = "no-store"
     return await feed.read_feed(session, install_hash, int(cursor) if cursor else None, language)
 
 

@@ -62,7 +62,10 @@ async def export_reports(
     return StreamingResponse(
         export.stream_reports_csv(report_filter, language),
         media_type="text/csv",
-        headers={"Content-Disposition": 'attachment; filename="reports.csv"'},
+        headers={
+            "Content-Disposition": 'attachment; filename="reports.csv"',
+            "Cache-Control": "no-store",
+        },
     )
 
 

@@ -3,7 +3,7 @@
 import secrets
 from typing import Annotated
 
-from fastapi import Depends, Request
+from fastapi import Depends, Request, Response
 
 from tilia.audit.listeners import set_audit_author
 from tilia.core.database import DatabaseSession, open_transaction
@@ -36,12 +36,16 @@ async def get_session_owner(request: Request) -> StaffMember:
     return staff_member
 
 
-async def get_current_staff(request: Request, session: DatabaseSession) -> StaffMember:
+async def get_current_staff(
+    request: Request, response: Response, session: DatabaseSession
+) -> StaffMember:
     """Return the signed-in account, detached, and make it the author of `session`'s writes."""
     staff_member = await get_session_owner(request)
     if request.method not in {"GET", "HEAD"}:
         check_csrf_token(request)
     set_audit_author(session, staff_member.id)
+    # Residents' data must not stay in the browser's cache after a sign-out.
+    response.headers["Cache-Control"] = "no-store"
     return staff_member
 
 
