@@ -185,7 +185,6 @@ def assign_unique_codes(random: Random, appointments: list[Appointment]) -> None
     codes = dict.fromkeys(generate_code(random) for _ in range(2 * len(appointments)))
     for appointment, code in zip(appointments, codes, strict=False):
         appointment.code = code
-        appointment.search_text = normalize_search_text(f"{code} {appointment.name}")
 
 
 async def seed_training_closure(session: AsyncSession) -> None:

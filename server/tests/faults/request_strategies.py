@@ -10,7 +10,7 @@ from tests.faults.schema_strategies import choose_mostly, insert_edge_value
 
 RAW_BODIES = {
     "application/pdf": build_pdf(["Notice"]),
-    "application/octet-stream": "Ulice;Datum;Název\nLipová;12.4.2030;Lipová\n".encode(),
+    "application/octet-stream": "Název;Datum\nLipová;12.4.2030\n".encode(),
 }
 
 

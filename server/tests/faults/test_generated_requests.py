@@ -3,6 +3,7 @@
 import os
 import re
 from collections import defaultdict
+from statistics import mean
 
 import pytest
 from hypothesis import HealthCheck, Phase, given, settings
@@ -20,8 +21,13 @@ EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", 12))
 RECORD_COUNT = 12
 MIN_SUCCESS_SHARE = 0.2
 DOCUMENT = build_openapi_document()
-# Reads first and deletions last, so that the demo's rows exist for as long as possible.
 METHOD_ORDER = ["get", "put", "patch", "post", "delete"]
+
+
+def rank_operation(method, path):
+    """Creations go first and deletions last, so that the other operations find records."""
+    is_creation = method == "post" and "{" not in path
+    return -1 if is_creation else METHOD_ORDER.index(method)
 
 
 def list_operations(is_admin):
@@ -31,7 +37,7 @@ def list_operations(is_admin):
         for method, operation in operations_by_method.items()
         if ("admin" in operation.get("tags", [])) == is_admin
     ]
-    return sorted(operations, key=lambda entry: METHOD_ORDER.index(entry[0]))
+    return sorted(operations, key=lambda entry: rank_operation(*entry[:2]))
 
 
 def check_response(response, operation):
@@ -54,9 +60,11 @@ def collect_field_values(value, known_values):
             collect_field_values(item, known_values)
 
 
-async def fetch_records(client, path):
-    """Return the first records of the resource that `path` belongs to."""
-    resource_path = re.match(r"/api/v1(/admin)?/[^/]+", path)[0]
+def get_resource_path(path):
+    return re.match(r"/api/v1(/admin)?/[^/]+", path)[0]
+
+
+async def fetch_records(client, resource_path):
     response = await client.get(resource_path)
     body = response.json() if response.is_success else {"items": []}
     return body.get("items", [body])[:RECORD_COUNT]
@@ -73,8 +81,8 @@ async def fetch_shared_values(client):
         "start": list(filter(None, get_item_values(days, "firstFreeStart"))),
         "originalId": [report["id"] for report in reports],
         "reportIds": [[report["id"]] for report in reports],
-        "contact": ["eva@example.org", "777 123 456"],
-        "email": ["eva@example.org", "jan@example.org"],
+        "contact": [f"eva{index}@example.org" for index in range(20)] + ["777 123 456"],
+        "email": [f"jan{index}@example.org" for index in range(20)],
         "url": ["https://lindenhill.example/feed"],
     }
 
@@ -93,42 +101,47 @@ def generate_requests(strategy):
     return requests
 
 
-async def send_generated_requests(client, method, path, operation, shared_values):
-    """Yield each response's status, and what is wrong with it."""
-    records = await fetch_records(client, path)
-    known_values = defaultdict(list)
-    collect_field_values(records, known_values)
-    strategies = SchemaStrategies(DOCUMENT, known_values | shared_values)
-    for request in generate_requests(build_requests(path, operation, strategies, records)):
-        response = await client.request(method, **request)
-        try:
-            check_response(response, operation)
-        except (AssertionError, KeyError, ValidationError) as error:
-            yield response.status_code, f"{method} {ascii(request)[:600]}: {error}"
-        else:
-            yield response.status_code, None
+class RequestFuzzer:
+    def __init__(self, shared_values):
+        self.shared_values = shared_values
+        # No list serves an uploaded document or import file.
+        self.created_records = defaultdict(list)
+        self.failures = []
+        self.write_statuses = []
+
+    async def send_requests(self, client, method, path, operation):
+        resource_path = get_resource_path(path)
+        created_records = self.created_records[resource_path]
+        records = await fetch_records(client, resource_path) or list(created_records)
+        known_values = defaultdict(list)
+        collect_field_values(records, known_values)
+        strategies = SchemaStrategies(DOCUMENT, known_values | self.shared_values)
+        for request in generate_requests(build_requests(path, operation, strategies, records)):
+            response = await client.request(method, **request)
+            if response.status_code == 201:
+                created_records.append(response.json())
+            if "requestBody" in operation:
+                self.write_statuses.append(response.status_code)
+            try:
+                check_response(response, operation)
+            except (AssertionError, KeyError, ValidationError) as error:
+                self.failures.append(f"{method} {ascii(request)[:600]}: {error}")
 
 
 @pytest.mark.parametrize("is_admin", [False, True], ids=["app", "admin"])
 async def test_generated_requests_get_declared_responses(
-    is_admin, create_staff_client, monkeypatch
+    is_admin, administrator, create_staff_client, monkeypatch
 ):
     monkeypatch.setattr(get_settings(), "address_writes_per_hour", 1_000_000)
     await seed_demo_district()
-    shared_values = await fetch_shared_values(await create_staff_client("administrator"))
-    failures, write_statuses = [], []
+    fuzzer = RequestFuzzer(await fetch_shared_values(administrator))
 
     for method, path, operation in list_operations(is_admin):
         # A new session for each operation: one of them signs out.
         client = await create_staff_client("administrator")
         client.headers["X-Install-Id"] = str(DEMO_INSTALL_ID)
-        results = send_generated_requests(client, method, path, operation, shared_values)
-        async for status, failure in results:
-            failures += [failure] if failure else []
-            write_statuses += [status] if "requestBody" in operation else []
-            print("STAT", method, path, status)
+        await fuzzer.send_requests(client, method, path, operation)
 
-    assert "\n".join(failures) == ""
+    assert "\n".join(fuzzer.failures) == ""
     # Requests that validation refuses never reach the services.
-    success_share = sum(status < 300 for status in write_statuses) / len(write_statuses)
-    assert success_share >= MIN_SUCCESS_SHARE
+    assert mean(status < 300 for status in fuzzer.write_statuses) >= MIN_SUCCESS_SHARE

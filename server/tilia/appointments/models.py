@@ -17,7 +17,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from tilia.core.clock import get_current_time
 from tilia.core.language import Language
 from tilia.core.models import ContentEntity, DeviceEntity, VersionedEntity
-from tilia.core.search import declare_search_index
+from tilia.core.search import declare_search_index, declare_search_text
 
 # A resident can cancel or move an appointment until this long before it starts.
 CHANGE_NOTICE = timedelta(hours=2)
@@ -96,8 +96,7 @@ class Appointment(DeviceEntity):
     contact: Mapped[str] = mapped_column(index=True)
     matter: Mapped[str]
     language: Mapped[Language]
-    # The code and the name, normalized for the back office's search.
-    search_text: Mapped[str]
+    search_text: Mapped[str] = declare_search_text("code", "name")
     cancellation_token: Mapped[str | None] = mapped_column(unique=True)
     # Set only when the office cancelled.
     cancellation_reason: Mapped[str | None]

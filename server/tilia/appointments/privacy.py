@@ -1,4 +1,4 @@
-from sqlalchemy import ColumnElement, func, update
+from sqlalchemy import ColumnElement, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.appointments.models import Appointment, AppointmentStatus
@@ -17,7 +17,6 @@ async def anonymize_appointments(session: AsyncSession, *filters: ColumnElement[
             name="",
             contact="",
             matter="",
-            search_text=func.lower(Appointment.code),
             install_hash=None,
             idempotency_key=None,
             cancellation_token=None,

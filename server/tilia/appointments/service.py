@@ -26,7 +26,6 @@ from tilia.core.errors import NotFoundError
 from tilia.core.install_id import find_repeated_request, lock_device
 from tilia.core.language import Language
 from tilia.core.rate_limit import RateLimit, consume_rate_limit
-from tilia.core.search import normalize_search_text
 from tilia.core.settings import get_settings
 
 MAX_UPCOMING_COUNT = 5
@@ -131,7 +130,6 @@ async def create_appointment(
         contact=values.contact,
         matter=values.matter,
         language=language,
-        search_text=normalize_search_text(f"{code} {values.name}"),
         cancellation_token=secrets.token_urlsafe(32),
         install_hash=install_hash,
         idempotency_key=idempotency_key,

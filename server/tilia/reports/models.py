@@ -6,7 +6,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tilia.core.models import Base, DeviceEntity, Entity, MediaReference, VersionedEntity
-from tilia.core.search import declare_search_index
+from tilia.core.search import declare_search_index, declare_search_text
 from tilia.departments.models import Department
 
 
@@ -84,7 +84,7 @@ class Report(DeviceEntity):
     # The street nearest to the position. Unlike `address`, it is not the reporter's own text.
     street: Mapped[str | None]
     contact: Mapped[str | None] = mapped_column(index=True)
-    search_text: Mapped[str]
+    search_text: Mapped[str] = declare_search_text("number", "description", "address", "street")
     status: Mapped[ReportStatus]
     closed_at: Mapped[datetime | None] = mapped_column(index=True)
     department_id: Mapped[UUID | None] = mapped_column(

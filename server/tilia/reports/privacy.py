@@ -12,7 +12,6 @@ from tilia.core.contact import is_email_address
 from tilia.core.redaction import redact_text
 from tilia.core.search import normalize_search_text
 from tilia.reports.models import Report, ReportFollower
-from tilia.reports.service import build_search_text
 
 BATCH_SIZE = 1000
 NATIONAL_DIGIT_COUNT = 9
@@ -36,7 +35,6 @@ async def lock_report_batch(
 def redact_report(report: Report, names: Collection[str]) -> None:
     report.description = redact_text(report.description, names)
     report.address = report.address and redact_text(report.address, names)
-    report.search_text = build_search_text(report)
     for change in report.status_changes:
         change.note = change.note and redact_text(change.note, names)
 

@@ -13,7 +13,6 @@ from tilia.core.entities import add_entity
 from tilia.core.errors import NotFoundError
 from tilia.core.install_id import find_repeated_request
 from tilia.core.rate_limit import RateLimit, consume_rate_limit
-from tilia.core.search import normalize_search_text
 from tilia.district.service import get_current_date
 from tilia.media.images import process_image, store_image
 from tilia.reports import errors
@@ -93,11 +92,6 @@ async def find_street_name(session: AsyncSession, values: ReportWrite) -> str | 
     return street.name if street else None
 
 
-def build_search_text(report: Report) -> str:
-    searched_values = (report.number, report.description, report.address, report.street)
-    return normalize_search_text(" ".join(filter(None, searched_values)))
-
-
 async def create_report(
     session: AsyncSession,
     values: ReportWrite,
@@ -130,5 +124,4 @@ async def create_report(
         department=None,
         original=None,
     )
-    report.search_text = build_search_text(report)
     return await add_entity(session, report)

@@ -344,6 +344,7 @@ def upgrade() -> None:
         "outbox_mails",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("record_id", sa.Uuid(), nullable=True),
         sa.Column("reply_to", sa.Text(), nullable=True),
         sa.Column("subject", sa.Text(), nullable=False),
         sa.Column("text", sa.Text(), nullable=False),
@@ -651,7 +652,13 @@ def upgrade() -> None:
         sa.Column(
             "action",
             sa.Enum(
-                "created", "updated", "deleted", name="auditaction", native_enum=False, length=40
+                "created",
+                "updated",
+                "deleted",
+                "exported",
+                name="auditaction",
+                native_enum=False,
+                length=40,
             ),
             nullable=False,
         ),
@@ -687,6 +694,19 @@ def upgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_index(op.f("ix_audit_entries_staff_id"), "audit_entries", ["staff_id"], unique=False)
+    op.create_table(
+        "browser_tokens",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["staff_id"], ["staff_members.id"], name=op.f("fk_browser_tokens_staff_id")
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_browser_tokens")),
+    )
+    op.create_index(
+        op.f("ix_browser_tokens_staff_id"), "browser_tokens", ["staff_id"], unique=False
+    )
     op.create_table(
         "cleaning_slots",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1015,7 +1035,15 @@ def upgrade() -> None:
         sa.Column("address", sa.Text(), nullable=True),
         sa.Column("street", sa.Text(), nullable=True),
         sa.Column("contact", sa.Text(), nullable=True),
-        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(regexp_replace(pg_catalog.normalize(coalesce(number, '') || ' ' || coalesce(description, '') || ' ' || coalesce(address, '') || ' ' || coalesce(street, ''), 'NFKD'), '[\\u0300-\\u036f]', '', 'g') COLLATE \"cs-CZ-x-icu\")",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column(
             "status",
             sa.Enum(
@@ -1120,7 +1148,15 @@ def upgrade() -> None:
             sa.Enum("en", "cs", name="language", native_enum=False, length=40),
             nullable=False,
         ),
-        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(regexp_replace(pg_catalog.normalize(coalesce(code, '') || ' ' || coalesce(name, ''), 'NFKD'), '[\\u0300-\\u036f]', '', 'g') COLLATE \"cs-CZ-x-icu\")",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("cancellation_token", sa.Text(), nullable=True),
         sa.Column("cancellation_reason", sa.Text(), nullable=True),
         sa.Column("needs_call", sa.Boolean(), nullable=False),
