@@ -1,7 +1,12 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
 import type { ExpoConfig } from 'expo/config';
 import {
+  AndroidConfig,
   type ConfigPlugin,
   withAndroidManifest,
+  withDangerousMod,
   withEntitlementsPlist,
   withGradleProperties,
 } from 'expo/config-plugins';
@@ -42,6 +47,43 @@ const withLegacyStoragePermission: ConfigPlugin = (config) =>
     manifest['uses-permission'] = [...otherPermissions, { $: attributes }];
     return manifestConfig;
   });
+
+const DOWNLOAD_EXCLUSION = '<exclude domain="file" path="downloads/"/>';
+// The first attribute applies up to Android 11, and the second from Android 12 on.
+const BACKUP_RULES = [
+  {
+    attribute: 'android:fullBackupContent',
+    resourceName: 'backup_rules',
+    xml: `<full-backup-content>${DOWNLOAD_EXCLUSION}</full-backup-content>`,
+  },
+  {
+    attribute: 'android:dataExtractionRules',
+    resourceName: 'data_extraction_rules',
+    xml: `<data-extraction-rules><cloud-backup>${DOWNLOAD_EXCLUSION}</cloud-backup></data-extraction-rules>`,
+  },
+];
+
+/** Android stops backing an app up at 25 MB, so a few magazines would cost the user the diary. */
+const withoutDownloadsInBackup: ConfigPlugin = (config) => {
+  const configWithAttributes = withAndroidManifest(config, (manifestConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    for (const { attribute, resourceName } of BACKUP_RULES) {
+      application.$[attribute] = `@xml/${resourceName}`;
+    }
+    return manifestConfig;
+  });
+  return withDangerousMod(configWithAttributes, [
+    'android',
+    async (modConfig) => {
+      const directory = path.join(modConfig.modRequest.platformProjectRoot, 'app/src/main/res/xml');
+      await mkdir(directory, { recursive: true });
+      for (const { resourceName, xml } of BACKUP_RULES) {
+        await writeFile(path.join(directory, `${resourceName}.xml`), xml);
+      }
+      return modConfig;
+    },
+  ]);
+};
 
 /** expo-notifications adds the remote push entitlement, but all notifications here are local. */
 const withoutRemotePush: ConfigPlugin = (config) =>
@@ -139,7 +181,8 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-image-picker', { microphonePermission: false }],
-    ['expo-localization', { supportedLocales: ['en', 'cs'] }],
+    // Otherwise Android mirrors the English layout on a phone set to Arabic or Hebrew.
+    ['expo-localization', { supportedLocales: ['en', 'cs'], supportsRTL: false }],
     [
       'expo-location',
       {
@@ -157,4 +200,11 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withoutRemotePush(withLegacyStoragePermission(withLargerAsyncStorage(config)));
+const LOCAL_PLUGINS = [
+  withLargerAsyncStorage,
+  withLegacyStoragePermission,
+  withoutDownloadsInBackup,
+  withoutRemotePush,
+];
+
+export default LOCAL_PLUGINS.reduce((result, applyPlugin) => applyPlugin(result), config);
