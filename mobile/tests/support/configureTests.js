@@ -7,3 +7,9 @@ const printError = console.error;
 console.error = (...parts) => {
   if (!String(parts[0]).includes('not wrapped in act')) printError(...parts);
 };
+
+// @gorhom/bottom-sheet asks for a native view's tag, which the test renderer does not have.
+const printWarning = console.warn;
+console.warn = (...parts) => {
+  if (!String(parts[0]).includes('scrollable node handle')) printWarning(...parts);
+};
