@@ -3,8 +3,7 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 
-import { App } from '../../mobile/src/App';
-import { createPreviewAdapters } from './browser';
+import { PreviewRoot, startApp, stopApp } from './PreviewRoot';
 
 // `DEMO_INSTALL_ID` of `dev/demo/district.py`, which owns some of the demo's reports and bookings.
 const DEMO_INSTALL_ID = '7111a000-0000-4000-8000-000000000001';
@@ -15,11 +14,8 @@ if (!localStorage.getItem(SETTINGS_KEY)) {
   localStorage.setItem(SETTINGS_KEY, JSON.stringify({ version: 1, state }));
 }
 
-// Browser tests each have a server of their own, and store its address.
-const apiUrl = localStorage.getItem('preview:apiUrl') ?? process.env.EXPO_PUBLIC_API_URL ?? '';
-const platformAdapters = createPreviewAdapters();
+// The screen catalogue in `e2e/catalogue` restarts the app for each screen.
+Object.assign(window, { preview: { startApp, stopApp } });
 
-// The console and browser tests control the stand-ins: `device.connectivity.setConnected(false)`.
-Object.assign(window, { device: platformAdapters });
-
-registerRootComponent(() => <App apiUrl={apiUrl} platformAdapters={platformAdapters} />);
+startApp();
+registerRootComponent(PreviewRoot);
