@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, use, useMemo } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { createStyles, RADIUS, SPACING, useTheme } from '../theme';
 import { flattenSections, type ListEntry, type ListSection } from '../utils/listSections';
 import { useRefreshControl } from './hooks/useRefreshControl';
+import { ListHeaderContext } from './ListHeader';
 import { useContentBottomPadding } from './Screen';
 import { SectionHeader } from './SectionHeader';
 
@@ -44,6 +45,7 @@ export function GroupedList<Item>({
   const styles = useStyles();
   const paddingBottom = useContentBottomPadding();
   const refreshControl = useRefreshControl(onRefresh);
+  const screenHeader = use(ListHeaderContext);
   const entries = useMemo(() => flattenSections(sections, getKey), [sections, getKey]);
 
   const renderEntry = ({ item: entry }: { item: ListEntry<Item> }): ReactElement =>
@@ -73,10 +75,17 @@ export function GroupedList<Item>({
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         refreshControl={refreshControl}
-        contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom }}
+        contentContainerStyle={{ flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom }}
         onEndReachedThreshold={1}
         onEndReached={() => paging?.hasNextPage && paging.fetchNextPage()}
-        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+        ListHeaderComponent={
+          screenHeader || header ? (
+            <View style={styles.header}>
+              {screenHeader}
+              {header}
+            </View>
+          ) : null
+        }
         ListEmptyComponent={emptyState}
         ListFooterComponent={
           <View style={styles.footer}>

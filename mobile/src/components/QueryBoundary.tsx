@@ -6,6 +6,7 @@ import { getErrorMessage, isNotFoundError, isUnreachableError } from '../api/err
 import { probeUnreachableServer } from '../sync/monitorConnection';
 import { EmptyState } from './EmptyState';
 import { useAnnouncement } from './hooks/accessibility';
+import { ListReplacement, WithListHeader } from './ListHeader';
 import { type CachedQuery, OfflineBanner } from './OfflineBanner';
 import { ListSkeleton } from './Skeleton';
 
@@ -82,14 +83,15 @@ export function QueryBoundary<Data>({
   children,
 }: QueryBoundaryProps<Data>): ReactElement {
   const data = getAvailableData(query);
-  if (data === undefined) return <QueryFallback query={query} skeleton={skeleton} />;
+  if (data === undefined) {
+    return (
+      <ListReplacement>
+        <QueryFallback query={query} skeleton={skeleton} />
+      </ListReplacement>
+    );
+  }
 
-  return (
-    <>
-      <OfflineBanner query={query} />
-      {children(data)}
-    </>
-  );
+  return <WithListHeader header={<OfflineBanner query={query} />}>{children(data)}</WithListHeader>;
 }
 
 const styles = StyleSheet.create({ errorState: { flexGrow: 1 } });

@@ -8,11 +8,10 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, SPACING, useTheme } from '../theme';
-import { AppText } from './AppText';
-import { BackButton } from './BackButton';
 import { useRefreshControl } from './hooks/useRefreshControl';
+import { ListHeaderContext } from './ListHeader';
 import { ScreenFooter } from './ScreenFooter';
-import { ScreenTitle } from './ScreenTitle';
+import { ScreenHeader } from './ScreenHeader';
 
 type ScreenProps = {
   /** Without a title there is no header, and the content has its own `ScreenTitle`. */
@@ -22,8 +21,12 @@ type ScreenProps = {
   /** Round buttons or chips at the header's end. */
   actions?: ReactNode;
   footer?: ReactNode;
+  /** A button above `footer`. In large text it follows the content instead, to leave it room. */
+  secondaryAction?: ReactNode;
   /** False when the content scrolls itself, as a `GroupedList` does. */
   isScrollable?: boolean;
+  /** Pins the header in large text too: for a short title above content that is not a list. */
+  isHeaderAlwaysPinned?: boolean;
   onRefresh?: () => Promise<unknown>;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
@@ -45,7 +48,9 @@ export function Screen({
   caption,
   actions,
   footer,
+  secondaryAction,
   isScrollable = true,
+  isHeaderAlwaysPinned = false,
   onRefresh,
   scrollRef,
   children,
@@ -58,26 +63,21 @@ export function Screen({
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
 
+  // A pinned header in large text would leave little room for the content.
+  const isHeaderPinned = !isLargeText || isHeaderAlwaysPinned;
   const header = title !== undefined && (
-    <View style={styles.header}>
-      {!isTabScreen && <BackButton />}
-      <View style={styles.titles}>
-        {caption ? (
-          <AppText variant="secondary" color="foregroundMuted">
-            {caption}
-          </AppText>
-        ) : null}
-        <ScreenTitle title={title} variant={isTabScreen ? 'title' : 'screenTitle'} />
-      </View>
-      {actions ? <View style={styles.actions}>{actions}</View> : null}
-    </View>
+    <ScreenHeader
+      title={title}
+      caption={caption}
+      actions={actions}
+      hasBackButton={!isTabScreen}
+      isWrapping={!isHeaderPinned}
+    />
   );
-  // A fixed header in large text would leave little room for the content.
-  const isHeaderFixed = !isLargeText || !isScrollable;
 
   return (
     <View style={[styles.screen, { paddingTop: top + SPACING.sm }]}>
-      {isHeaderFixed && header && <View style={styles.fixedHeader}>{header}</View>}
+      {isHeaderPinned && header && <View style={styles.pinnedHeader}>{header}</View>}
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
@@ -89,14 +89,18 @@ export function Screen({
             { paddingBottom: footer ? SPACING.lg : bottomPadding },
           ]}
         >
-          {!isHeaderFixed && header}
+          {!isHeaderPinned && header}
           {children}
+          {isLargeText && secondaryAction}
         </KeyboardAwareScrollView>
       ) : (
-        <View style={[styles.content, styles.fixedContent]}>{children}</View>
+        <View style={[styles.content, styles.fixedContent]}>
+          <ListHeaderContext value={!isHeaderPinned && header}>{children}</ListHeaderContext>
+        </View>
       )}
       {footer ? (
         <ScreenFooter onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+          {!isLargeText && secondaryAction}
           {footer}
         </ScreenFooter>
       ) : null}
@@ -104,19 +108,9 @@ export function Screen({
   );
 }
 
-const useStyles = createStyles(({ colors, isLargeText }) => ({
+const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  fixedHeader: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  header: {
-    minHeight: 48,
-    flexDirection: 'row',
-    flexWrap: isLargeText ? 'wrap' : 'nowrap',
-    alignItems: 'center',
-    columnGap: SPACING.md,
-    rowGap: SPACING.sm,
-  },
-  titles: isLargeText ? { flexGrow: 1, maxWidth: '100%' } : { flex: 1 },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  pinnedHeader: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
   fixedContent: { flex: 1 },
 }));

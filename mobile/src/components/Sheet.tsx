@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, RADIUS, SCRIM_COLOR, SPACING } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { ListHeaderContext } from './ListHeader';
 
 type SheetProps = {
   title: string;
@@ -71,7 +72,10 @@ export function Sheet({
               {children}
             </ScrollView>
           ) : (
-            <View style={[styles.content, styles.fill]}>{children}</View>
+            <View style={[styles.content, styles.fill]}>
+              {/* A list in a sheet must not take the header of the screen under it. */}
+              <ListHeaderContext value={undefined}>{children}</ListHeaderContext>
+            </View>
           )}
           {footer ? <View style={styles.content}>{footer}</View> : null}
         </Animated.View>

@@ -62,17 +62,21 @@ export function DepartmentListScreen(): ReactElement {
 
   return (
     <Screen title={t('departments.title')} isScrollable={false}>
-      <SearchField
-        label={t('departments.search')}
-        value={searchText}
-        onChangeText={setSearchText}
-      />
       <QueryBoundary query={departmentsQuery}>
         {(departments) => (
           <GroupedList
             sections={[{ items: matches ?? departments }]}
             getKey={(department) => department.id}
             renderRow={(department) => <DepartmentRow department={department} />}
+            header={
+              departments.length > 0 && (
+                <SearchField
+                  label={t('departments.search')}
+                  value={searchText}
+                  onChangeText={setSearchText}
+                />
+              )
+            }
             emptyState={emptyState}
             onRefresh={departmentsQuery.refetch}
           />

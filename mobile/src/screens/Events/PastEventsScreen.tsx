@@ -7,6 +7,7 @@ import { EmptyState, NoMatchesState } from '../../components/EmptyState';
 import { GroupedList } from '../../components/GroupedList';
 import { useDebouncedValue } from '../../components/hooks/useDebouncedValue';
 import { useNow } from '../../components/hooks/useNow';
+import { WithListHeader } from '../../components/ListHeader';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryFallback } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
@@ -47,16 +48,17 @@ export function PastEventsScreen(): ReactElement {
 
   return (
     <Screen title={t('events.pastTitle')} isScrollable={false}>
-      <OfflineBanner query={eventsQuery} />
-      <GroupedList
-        sections={groupPastEvents(eventsQuery.data ?? [], today)}
-        getKey={(event) => event.id}
-        renderRow={(event) => <EventRow event={event} now={now} />}
-        header={<EventFilterBar isPast filters={filters} onChange={setFilters} today={today} />}
-        emptyState={renderEmptyState()}
-        onRefresh={eventsQuery.refetch}
-        paging={eventsQuery}
-      />
+      <WithListHeader header={<OfflineBanner query={eventsQuery} />}>
+        <GroupedList
+          sections={groupPastEvents(eventsQuery.data ?? [], today)}
+          getKey={(event) => event.id}
+          renderRow={(event) => <EventRow event={event} now={now} />}
+          header={<EventFilterBar isPast filters={filters} onChange={setFilters} today={today} />}
+          emptyState={renderEmptyState()}
+          onRefresh={eventsQuery.refetch}
+          paging={eventsQuery}
+        />
+      </WithListHeader>
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { ChipGroup } from '../../components/Chip';
 import { EmptyState, NoMatchesState } from '../../components/EmptyState';
 import { GroupedList } from '../../components/GroupedList';
 import { useNow } from '../../components/hooks/useNow';
+import { WithListHeader } from '../../components/ListHeader';
 import { NEWS_ARTWORK, NewsRow } from '../../components/NewsRow';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
@@ -27,6 +28,17 @@ export function NewsListScreen(): ReactElement {
       ? { ...allNewsQuery, data: allNewsQuery.data.filter((item) => item.source === source) }
       : sourceQuery;
 
+  const sourceFilter = (
+    <ChipGroup
+      label={t('news.sourceFilter')}
+      options={[
+        { value: undefined, title: t('common.all') },
+        ...SOURCES.map((value) => ({ value, title: t(`news.sources.${value}`) })),
+      ]}
+      value={source}
+      onChange={setSource}
+    />
+  );
   const emptyState = source ? (
     <NoMatchesState onClearFilters={() => setSource(undefined)} />
   ) : (
@@ -39,28 +51,21 @@ export function NewsListScreen(): ReactElement {
 
   return (
     <Screen title={t('news.title')} isScrollable={false}>
-      <ChipGroup
-        label={t('news.sourceFilter')}
-        options={[
-          { value: undefined, title: t('common.all') },
-          ...SOURCES.map((value) => ({ value, title: t(`news.sources.${value}`) })),
-        ]}
-        value={source}
-        onChange={setSource}
-      />
-      <QueryBoundary query={newsQuery}>
-        {(items) => (
-          <GroupedList
-            key={source}
-            sections={[{ items }]}
-            getKey={(newsItem) => newsItem.id}
-            renderRow={(newsItem) => <NewsRow newsItem={newsItem} now={now} />}
-            emptyState={emptyState}
-            onRefresh={sourceQuery.refetch}
-            paging={sourceQuery}
-          />
-        )}
-      </QueryBoundary>
+      <WithListHeader header={sourceFilter}>
+        <QueryBoundary query={newsQuery}>
+          {(items) => (
+            <GroupedList
+              key={source}
+              sections={[{ items }]}
+              getKey={(newsItem) => newsItem.id}
+              renderRow={(newsItem) => <NewsRow newsItem={newsItem} now={now} />}
+              emptyState={emptyState}
+              onRefresh={sourceQuery.refetch}
+              paging={sourceQuery}
+            />
+          )}
+        </QueryBoundary>
+      </WithListHeader>
     </Screen>
   );
 }

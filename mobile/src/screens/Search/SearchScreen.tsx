@@ -120,7 +120,7 @@ export function SearchScreen(): ReactElement {
   );
 
   return (
-    <Screen title={t('search.title')} isScrollable={false}>
+    <Screen title={t('search.title')} isScrollable={false} isHeaderAlwaysPinned>
       <SearchField
         autoFocus
         label={t('search.field')}
