@@ -1,4 +1,4 @@
-import type { Locator, Page, Request } from '@playwright/test';
+import type { Locator, Page, Request, Route } from '@playwright/test';
 
 import { DEMO_INSTALL_ID, expect } from '../support/fixtures';
 import type { DemoRecords } from './demoRecords';
@@ -44,6 +44,7 @@ async function waitForRender(idleMs: number): Promise<void> {
 /** Opens the catalogue's states one after another in a single page. */
 export class AppDriver {
   private readonly pendingRequests = new Set<Request>();
+  private readonly heldRoutes: Route[] = [];
   private isServerPending = false;
   private cacheKey: string | undefined;
 
@@ -66,7 +67,7 @@ export class AppDriver {
       ...state.settings,
     };
     const cacheKey = `${server}:${settings.installId}`;
-    const clearsCache = cacheKey !== this.cacheKey;
+    const clearsCache = cacheKey !== this.cacheKey || !['demo', 'empty'].includes(server);
     this.cacheKey = cacheKey;
 
     await this.page.evaluate((options) => preview.stopApp(options), { clearsCache });
@@ -95,22 +96,28 @@ export class AppDriver {
   }
 
   async setServer(server: NonNullable<ScreenState['server']>): Promise<void> {
+    // Removing the handler would let the requests that it holds reach the server.
+    await Promise.allSettled(this.heldRoutes.splice(0).map((route) => route.abort()));
     await this.page.unrouteAll();
     this.pendingRequests.clear();
     this.isServerPending = server === 'pending';
     if (server === 'demo' || server === 'empty') return;
     await this.page.route(API_PATTERN, async (route) => {
+      if (server === 'pending') this.heldRoutes.push(route);
       if (server === 'unreachable') await route.abort();
       if (server === 'failing') await route.fulfill({ status: 500, json: SERVER_ERROR });
     });
   }
 
   async waitUntilIdle(): Promise<void> {
-    const countPendingRequests = async (): Promise<number> => {
+    const countPendingWork = async (): Promise<number> => {
       await this.page.evaluate(waitForRender, RENDER_IDLE_MS);
-      return this.isServerPending ? 0 : this.pendingRequests.size;
+      if (this.isServerPending) return 0;
+      // A debounced search shows its skeleton before it sends a request.
+      const skeletons = this.page.locator('[role=progressbar]:not([aria-valuenow]):visible');
+      return this.pendingRequests.size + (await skeletons.count());
     };
-    await expect.poll(countPendingRequests, { intervals: [0] }).toBe(0);
+    await expect.poll(countPendingWork, { intervals: [0] }).toBe(0);
   }
 
   /** Prefers a sheet or dialog, which is last in the document, to the screen under it. */

@@ -111,10 +111,14 @@ export const FORM_SCREENS: Catalogue = {
       ...createPressState(getBookingPath, listSlotControls),
       getSubmitName: ({ appointments }) => appointments.details.submit,
     },
-    errors: createPressState(getBookingPath, (texts) => [
-      ...listSlotControls(texts),
-      texts.appointments.details.submit,
-    ]),
+    errors: {
+      ...createPressState(getBookingPath, (texts) => [
+        ...listSlotControls(texts),
+        texts.appointments.details.submit,
+      ]),
+      // The form of the demo install is filled in from its last booking.
+      settings: OTHER_INSTALL,
+    },
     confirmation: {
       path: getBookingPath,
       settings: OTHER_INSTALL,
@@ -137,7 +141,9 @@ export const FORM_SCREENS: Catalogue = {
       ({ appointments }) => [appointments.cancellation.open],
     ),
   },
-  MoveAppointment: { content: { path: ({ appointment }) => `appointments/${appointment.id}/move` } },
+  MoveAppointment: {
+    content: { path: ({ appointment }) => `appointments/${appointment.id}/move` },
+  },
   SharePlace: {
     blank: { path: 'share-place', getSubmitName: ({ sharedPlaces }) => sharedPlaces.send },
     errors: createPressState('share-place', ({ sharedPlaces }) => [sharedPlaces.send]),
@@ -145,7 +151,9 @@ export const FORM_SCREENS: Catalogue = {
   },
   MyPlaces: {
     ...createListStates('my-places'),
-    'delete dialog': createPressState('my-places', ({ sharedPlaces }) => [sharedPlaces.deleteLabel]),
+    'delete dialog': createPressState('my-places', ({ sharedPlaces }) => [
+      sharedPlaces.deleteLabel,
+    ]),
   },
   Suggestion: {
     blank: { path: 'suggestion', getSubmitName: ({ suggestions }) => suggestions.send },

@@ -49,7 +49,7 @@ export const test = baseTest.extend<{ visitEntries: VisitEntries }>({
       await visitGroup('empty', {} as DemoRecords);
       await runServerCommand('seed_demo');
       const demo = await fetchDemoRecords(server.apiUrl);
-      // Entries of one group share the app's query cache.
+      // Consecutive `demo` entries share the app's query cache.
       for (const serverState of ['demo', 'pending', 'failing', 'unreachable']) {
         await visitGroup(serverState, demo);
       }

@@ -9,6 +9,7 @@ import { type Frame, writeImageGrid } from './imageGrid';
 
 const SHEET_WIDTH = 2600;
 const ROW_COUNT = 2;
+const PDF_DELAY_MS = 2_000;
 
 /** Runs in the browser. Returns false when nothing new would come into view. */
 function scrollToNextFrame(): boolean {
@@ -25,6 +26,8 @@ function scrollToNextFrame(): boolean {
 
 async function captureFrames(app: AppDriver, name: string, maxCount: number): Promise<Frame[]> {
   const captureImage = (): Promise<Buffer> => app.page.screenshot({ animations: 'disabled' });
+  // Chromium's PDF viewer does not signal when it has drawn a page.
+  if (await app.page.getByTitle('PDF').isVisible()) await app.page.waitForTimeout(PDF_DELAY_MS);
   const frames = [{ label: name, image: await captureImage() }];
   while (frames.length < maxCount && (await app.page.evaluate(scrollToNextFrame))) {
     await app.waitUntilIdle();

@@ -2,6 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { type ColorName, type TextVariant, useTheme } from '../theme';
+import { insertNoBreakSpaces } from '../utils/lineBreaks';
 
 type AppTextProps = TextProps & {
   variant?: TextVariant;
@@ -16,6 +17,7 @@ export function AppText({
   color = 'foreground',
   isCentered,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors, typography } = useTheme();
@@ -26,6 +28,8 @@ export function AppText({
       allowFontScaling={false}
       style={[typography[variant], { color: colors[color], textAlign, flexShrink: 1 }, style]}
       {...textProps}
-    />
+    >
+      {typeof children === 'string' ? insertNoBreakSpaces(children) : children}
+    </Text>
   );
 }

@@ -3,9 +3,13 @@ import { View } from 'react-native';
 
 import { createStyles, RADIUS, SPACING, type Tone, TONES, useTheme } from '../theme';
 import { joinSpokenParts } from '../utils/text';
+import { ActionText } from './ActionText';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+
+// A longer action would squeeze the message, so it stands under it.
+const MAX_INLINE_ACTION_LENGTH = 9;
 
 type BannerProps = {
   icon: IconName;
@@ -32,6 +36,9 @@ export function Banner({
   const style = [styles.banner, { backgroundColor: colors[container] }];
   const label = joinSpokenParts(title, message, actionTitle);
 
+  const isActionInline = !isLargeText && (actionTitle?.length ?? 0) <= MAX_INLINE_ACTION_LENGTH;
+  const action = actionTitle && <ActionText title={actionTitle} color={color} />;
+
   const content = (
     <>
       {!isLargeText && <Icon name={icon} size={22} color={color} />}
@@ -46,14 +53,11 @@ export function Banner({
             {message}
           </AppText>
         ) : null}
+        {action && !isActionInline ? <View style={styles.stackedAction}>{action}</View> : null}
       </View>
-      {actionTitle ? (
-        <AppText variant="control" color={color}>
-          {actionTitle}
-        </AppText>
-      ) : (
-        onPress && !isLargeText && <Icon name="chevron-forward" size={18} color={color} />
-      )}
+      {isActionInline &&
+        onPress &&
+        (action || <Icon name="chevron-forward" size={18} color={color} />)}
     </>
   );
 
@@ -68,15 +72,16 @@ export function Banner({
   );
 }
 
-const useStyles = createStyles(({ outline, isLargeText }) => ({
+const useStyles = createStyles(({ outline }) => ({
   banner: {
-    flexDirection: isLargeText ? 'column' : 'row',
-    alignItems: isLargeText ? 'stretch' : 'center',
-    gap: isLargeText ? SPACING.xs : SPACING.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md - 1,
     borderRadius: RADIUS.button,
     ...outline,
   },
-  texts: isLargeText ? {} : { flex: 1 },
+  texts: { flex: 1 },
+  stackedAction: { marginTop: SPACING.xs },
 }));

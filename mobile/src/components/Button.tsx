@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
 import { type ColorName, createStyles, RADIUS, SPACING, useTheme } from '../theme';
+import { ActionText } from './ActionText';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -36,7 +37,7 @@ export function Button({
   isBusy = false,
   style,
 }: ButtonProps): ReactElement {
-  const { colors, isLargeText } = useTheme();
+  const { colors, isLargeText, isHighContrast } = useTheme();
   const styles = useStyles();
   const { content, container } = VARIANTS[disabled ? 'disabled' : variant];
 
@@ -49,7 +50,8 @@ export function Button({
       style={[
         styles.button,
         { backgroundColor: colors[container] },
-        disabled && styles.disabled,
+        container === 'cardInset' && styles.inset,
+        disabled && isHighContrast && styles.disabled,
         style,
       ]}
     >
@@ -78,26 +80,25 @@ export function TextButton({
 
   return (
     <Touchable label={label} onPress={() => onPress()} style={[styles.textButton, style]}>
-      <AppText variant="control" color={color} style={styles.textButtonTitle}>
-        {title}
-      </AppText>
+      <ActionText title={title} color={color} />
     </Touchable>
   );
 }
 
-const useStyles = createStyles(({ outline, isHighContrast }) => ({
+const useStyles = createStyles(({ colors, outline, isLargeText }) => ({
   button: {
     minHeight: 54,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg + SPACING.xs,
+    paddingHorizontal: isLargeText ? SPACING.md : SPACING.lg + SPACING.xs,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.button,
     ...outline,
   },
+  // Without an edge, this fill is hard to see on the screen's background.
+  inset: { borderWidth: 1, borderColor: colors.divider, ...outline },
   disabled: { borderStyle: 'dashed' },
   textButton: { alignItems: 'center', justifyContent: 'center', maxWidth: '100%' },
-  textButtonTitle: { textDecorationLine: isHighContrast ? 'underline' : 'none' },
 }));

@@ -50,12 +50,9 @@ export function Chip({
   );
 }
 
-type ChipRowProps = { children: ReactNode; isWrapping?: boolean };
-
-/** Scrolls sideways, out to the screen's edges, unless it wraps into lines. */
-export function ChipRow({ children, isWrapping }: ChipRowProps): ReactElement {
+/** Scrolls sideways, out to the screen's edges. */
+export function ChipRow({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
-  if (isWrapping) return <View style={styles.wrappingRow}>{children}</View>;
 
   return (
     <ScrollView
@@ -75,7 +72,8 @@ type ChipGroupProps<Value> = {
   options: { value: Value; title: string }[];
   value: Value;
   onChange: (value: Value) => void;
-  isWrapping?: boolean;
+  /** Lays out short options as a grid of equal cells instead of a scrolling row. */
+  isGrid?: boolean;
 };
 
 /** One choice out of several. */
@@ -84,26 +82,37 @@ export function ChipGroup<Value>({
   options,
   value,
   onChange,
-  isWrapping,
+  isGrid,
 }: ChipGroupProps<Value>): ReactElement {
+  const styles = useStyles();
+  const chips = options.map((option) => {
+    const chip = (
+      <Chip
+        key={String(option.value)}
+        role="radio"
+        title={option.title}
+        isSelected={option.value === value}
+        onPress={() => onChange(option.value)}
+        style={isGrid && styles.gridChip}
+      />
+    );
+    return isGrid ? (
+      <View key={String(option.value)} style={styles.cell}>
+        {chip}
+      </View>
+    ) : (
+      chip
+    );
+  });
+
   return (
-    <View role="radiogroup" aria-label={label}>
-      <ChipRow isWrapping={isWrapping}>
-        {options.map((option) => (
-          <Chip
-            key={String(option.value)}
-            role="radio"
-            title={option.title}
-            isSelected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </ChipRow>
+    <View role="radiogroup" aria-label={label} style={isGrid && styles.grid}>
+      {isGrid ? chips : <ChipRow>{chips}</ChipRow>}
     </View>
   );
 }
 
-const useStyles = createStyles(({ colors, outline }) => ({
+const useStyles = createStyles(({ colors, outline, textScale }) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -117,6 +126,8 @@ const useStyles = createStyles(({ colors, outline }) => ({
   },
   selectedChip: { backgroundColor: colors.primary },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
-  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
+  cell: { width: `${100 / Math.max(2, Math.floor(4 / textScale))}%`, padding: SPACING.xs },
+  gridChip: { paddingHorizontal: 0, gap: 2 },
   rowContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 }));

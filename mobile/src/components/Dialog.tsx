@@ -4,7 +4,7 @@ import { Modal, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
-import { createStyles, RADIUS, SCRIM_COLOR, SPACING } from '../theme';
+import { createStyles, RADIUS, SPACING } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 
@@ -53,9 +53,9 @@ export function DialogHost(): ReactElement | null {
             <AppText role="heading" variant="heading">
               {dialog.title}
             </AppText>
-            <AppText color="foregroundMuted" style={styles.message}>
-              {dialog.message}
-            </AppText>
+            <AppText color="foregroundMuted">{dialog.message}</AppText>
+          </ScrollView>
+          <View style={styles.buttons}>
             {dialog.confirmTitle ? (
               <Button
                 title={dialog.confirmTitle}
@@ -70,16 +70,22 @@ export function DialogHost(): ReactElement | null {
               variant="secondary"
               onPress={() => closeDialog(false)}
             />
-          </ScrollView>
+          </View>
         </View>
       </SafeAreaView>
     </Modal>
   );
 }
 
-const useStyles = createStyles(({ colors, outline }) => ({
-  scrim: { flex: 1, justifyContent: 'center', padding: SPACING.lg, backgroundColor: SCRIM_COLOR },
-  dialog: { flexShrink: 1, borderRadius: RADIUS.sheet, backgroundColor: colors.card, ...outline },
-  content: { gap: SPACING.sm, padding: SPACING.lg + SPACING.xs },
-  message: { marginBottom: SPACING.sm },
+const useStyles = createStyles(({ colors, outline, scrimColor }) => ({
+  scrim: { flex: 1, justifyContent: 'center', padding: SPACING.lg, backgroundColor: scrimColor },
+  dialog: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.card,
+    ...outline,
+  },
+  content: { gap: SPACING.sm, padding: SPACING.lg + SPACING.xs, paddingBottom: SPACING.xs },
+  buttons: { gap: SPACING.sm, padding: SPACING.lg + SPACING.xs, paddingTop: SPACING.md },
 }));

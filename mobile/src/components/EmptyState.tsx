@@ -46,8 +46,14 @@ export function NoMatchesState({ onClearFilters }: { onClearFilters: () => void 
 }
 
 const styles = StyleSheet.create({
-  state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
-  spaciousState: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xxl, paddingBottom: 64 },
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.lg,
+  },
+  spaciousState: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xxl + SPACING.lg },
   artwork: { width: 132, height: 132, marginBottom: SPACING.md, borderRadius: RADIUS.full },
-  action: { marginTop: SPACING.md, maxWidth: '100%' },
+  action: { marginTop: SPACING.md, minWidth: 180, maxWidth: '100%' },
 });

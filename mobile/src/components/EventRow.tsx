@@ -47,6 +47,7 @@ export const EventRow = memo(function EventRow({
     event.venueName,
     category,
   );
+  const { firstDay, lastDay } = getEventDays(event);
   const openEvent = (): void => navigation.navigate('EventDetail', { id: event.id });
 
   if (isFeatured) {
@@ -59,7 +60,7 @@ export const EventRow = memo(function EventRow({
         />
         <View style={styles.texts}>
           <View style={styles.titleRow}>
-            <AppText variant="button">{event.title}</AppText>
+            <AppText variant="rowTitle">{event.title}</AppText>
             <EventBadge event={event} />
           </View>
           <AppText variant="secondary" color="foregroundMuted">
@@ -75,7 +76,9 @@ export const EventRow = memo(function EventRow({
       title={event.title}
       subtitle={joinDetails(category, formatEventHours(event), event.venueName)}
       label={label}
-      leading={<DateTile day={getEventDays(event).firstDay} />}
+      leading={
+        <DateTile day={firstDay} caption={firstDay === lastDay ? 'weekdayShort' : 'monthShort'} />
+      }
       onPress={openEvent}
     >
       {event.isCancelled && <EventBadge event={event} />}

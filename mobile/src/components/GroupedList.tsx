@@ -90,7 +90,11 @@ export function GroupedList<Item>({
         ListFooterComponent={
           <View style={styles.footer}>
             {paging?.hasNextPage && paging.isFetching && (
-              <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
+              <ActivityIndicator
+                accessible
+                accessibilityLabel={t('common.loading')}
+                color={colors.primary}
+              />
             )}
             {footer}
           </View>

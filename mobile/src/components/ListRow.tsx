@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createStyles, SPACING, type Tone, useTheme } from '../theme';
+import { SPACING, type Tone, useTheme } from '../theme';
 import { joinSpokenParts } from '../utils/text';
+import { ActionText } from './ActionText';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './Tiles';
@@ -21,6 +22,8 @@ export type ListRowProps = Omit<TouchableProps, 'label' | 'onPress'> & {
   trailing?: ReactNode;
   /** Words in place of the chevron that say what a tap does, such as "Change". */
   actionTitle?: string;
+  /** Keeps a narrow `leading` or `trailing`, such as a tick, beside the title in large text. */
+  isAlwaysInline?: boolean;
   onPress?: () => void;
 };
 
@@ -34,25 +37,23 @@ export function ListRow({
   tone,
   leading,
   trailing,
+  isAlwaysInline = false,
   onPress,
   children,
   style,
   ...touchableProps
 }: ListRowProps): ReactElement {
   const { isLargeText } = useTheme();
-  const styles = useStyles();
-  const action = actionTitle && (
-    <AppText variant="control" color="primary">
-      {actionTitle}
-    </AppText>
-  );
+  const isStacked = isLargeText && !isAlwaysInline;
+  const rowStyle = [styles.row, isStacked && styles.stackedRow, style];
+  const action = actionTitle && <ActionText title={actionTitle} />;
   const accessory = trailing ?? action;
   const hasChevron = onPress && accessory === undefined && !isLargeText;
 
   const content = (
     <>
       {leading ?? (icon && !isLargeText && <IconTile icon={icon} tone={tone} />)}
-      <View style={styles.texts}>
+      <View style={isStacked ? styles.stackedTexts : styles.texts}>
         <AppText variant="rowTitle">{title}</AppText>
         {subtitle ? (
           <AppText variant="secondary" color="foregroundMuted">
@@ -67,30 +68,27 @@ export function ListRow({
   );
 
   return onPress ? (
-    <Touchable
-      label={label}
-      onPress={() => onPress()}
-      style={[styles.row, style]}
-      {...touchableProps}
-    >
+    <Touchable label={label} onPress={() => onPress()} style={rowStyle} {...touchableProps}>
       {content}
     </Touchable>
   ) : (
-    <View accessible aria-label={label} style={[styles.row, style]}>
+    <View accessible aria-label={label} style={rowStyle}>
       {content}
     </View>
   );
 }
 
-const useStyles = createStyles(({ isLargeText }) => ({
+const styles = StyleSheet.create({
   row: {
     minHeight: 60,
-    flexDirection: isLargeText ? 'column' : 'row',
-    alignItems: isLargeText ? 'flex-start' : 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'center',
-    gap: isLargeText ? SPACING.sm : SPACING.md,
+    gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  texts: { gap: 2, ...(isLargeText ? { alignSelf: 'stretch' } : { flex: 1 }) },
-}));
+  stackedRow: { flexDirection: 'column', alignItems: 'flex-start', gap: SPACING.sm },
+  texts: { flex: 1, gap: 2 },
+  stackedTexts: { alignSelf: 'stretch', gap: 2 },
+});

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ReminderTarget } from '../sync/reminders';
 import { SPACING } from '../theme';
 import { joinSpokenParts } from '../utils/text';
+import { ActionText } from './ActionText';
 import { AppText } from './AppText';
 import { Badge } from './Badge';
 import { Button, TextButton } from './Button';
@@ -72,9 +73,7 @@ export function ReminderButton({
       style={styles.inline}
     >
       {status === 'off' ? (
-        <AppText variant="control" color="primary">
-          {title}
-        </AppText>
+        <ActionText title={title} />
       ) : (
         <Badge
           title={title}

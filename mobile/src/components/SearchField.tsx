@@ -19,12 +19,12 @@ type SearchFieldProps = {
 
 export function SearchField({ label, style, ...inputProps }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { colors, isDark } = useTheme();
+  const { colors, isDark, isLargeText } = useTheme();
   const styles = useStyles();
 
   return (
     <View style={[styles.field, style]}>
-      <Icon name="search" color="foregroundMuted" />
+      {!isLargeText && <Icon name="search" color="foregroundMuted" />}
       <TextInput
         role="searchbox"
         aria-label={label}

@@ -41,6 +41,7 @@ export function RadioRow({ isSelected, onSelect, ...rowProps }: RadioRowProps): 
     <ListRow
       {...rowProps}
       role="radio"
+      isAlwaysInline
       aria-checked={isSelected}
       onPress={onSelect}
       trailing={

@@ -6,7 +6,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, RADIUS, SCRIM_COLOR, SPACING } from '../theme';
+import { createStyles, RADIUS, SPACING } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { ListHeaderContext } from './ListHeader';
@@ -72,26 +72,27 @@ export function Sheet({
               {children}
             </ScrollView>
           ) : (
-            <View style={[styles.content, styles.fill]}>
+            <View style={[styles.content, styles.fixedContent]}>
               {/* A list in a sheet must not take the header of the screen under it. */}
               <ListHeaderContext value={undefined}>{children}</ListHeaderContext>
             </View>
           )}
-          {footer ? <View style={styles.content}>{footer}</View> : null}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
   );
 }
 
-const useStyles = createStyles(({ colors, outline }) => ({
-  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: SCRIM_COLOR },
+const useStyles = createStyles(({ colors, outline, scrimColor }) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: scrimColor },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.background,
     ...outline,
+    borderBottomWidth: 0,
   },
   fill: { flex: 1 },
   header: {
@@ -101,5 +102,7 @@ const useStyles = createStyles(({ colors, outline }) => ({
     padding: SPACING.lg,
     paddingBottom: SPACING.md,
   },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  fixedContent: { flex: 1, paddingBottom: 0 },
+  footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.md },
 }));

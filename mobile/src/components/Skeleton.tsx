@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { type DimensionValue, View } from 'react-native';
 
 import { createStyles, RADIUS, SPACING } from '../theme';
-import { ListGroup } from './Card';
+import { Card, ListGroup } from './Card';
+
+const TEXT_LINE_WIDTHS = ['96%', '88%', '100%', '92%', '84%', '98%', '55%'] as const;
 
 type SkeletonBlockProps = { height: number; width?: DimensionValue };
 
@@ -59,6 +61,19 @@ export function DetailSkeleton(): ReactElement {
       <SkeletonRows rowCount={2} />
       <SkeletonBlock height={14} />
       <SkeletonBlock height={14} width="80%" />
+    </Skeleton>
+  );
+}
+
+export function TextSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={26} width="40%" />
+      <Card>
+        {TEXT_LINE_WIDTHS.map((width) => (
+          <SkeletonBlock key={width} height={14} width={width} />
+        ))}
+      </Card>
     </Skeleton>
   );
 }

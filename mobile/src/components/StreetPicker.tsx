@@ -75,6 +75,7 @@ function SearchableStreets({
         renderRow={(street) => (
           <ListRow
             title={street.name}
+            isAlwaysInline
             aria-selected={street.name === selectedName}
             trailing={street.name === selectedName && <Icon name="checkmark" color="primary" />}
             onPress={() => onSelect(street)}

@@ -4,7 +4,7 @@ import { Pressable, TextInput, type TextInputProps, View } from 'react-native';
 
 import { createStyles, RADIUS, SPACING, useTheme } from '../theme';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { IconLine } from './IconLine';
 
 export type TextFieldProps = Omit<TextInputProps, 'style'> & {
   label: string;
@@ -93,19 +93,32 @@ export function FieldMessage({
   hint?: string;
 }): ReactElement | null {
   const styles = useStyles();
-  if (!error && !hint) return null;
+  if (error) {
+    return (
+      <IconLine icon="alert-circle" color="statusError" style={styles.message}>
+        <AppText variant="secondary" color="statusError">
+          {error}
+        </AppText>
+      </IconLine>
+    );
+  }
+  return hint ? (
+    <AppText variant="secondary" color="foregroundMuted" style={styles.message}>
+      {hint}
+    </AppText>
+  ) : null;
+}
 
+/** The label of a group of controls. A text field has its own. */
+export function FieldLabel({ title }: { title: string }): ReactElement {
   return (
-    <View style={styles.message}>
-      {error ? <Icon name="alert-circle" size={18} color="statusError" /> : null}
-      <AppText variant="secondary" color={error ? 'statusError' : 'foregroundMuted'}>
-        {error ?? hint}
-      </AppText>
-    </View>
+    <AppText variant="secondary" color="foregroundMuted">
+      {title}
+    </AppText>
   );
 }
 
-const useStyles = createStyles(({ colors, outline, typography }) => ({
+const useStyles = createStyles(({ colors, outline, typography, isLargeText }) => ({
   container: { gap: SPACING.xs },
   field: {
     paddingHorizontal: SPACING.lg - 2,
@@ -134,5 +147,5 @@ const useStyles = createStyles(({ colors, outline, typography }) => ({
     textAlignVertical: 'top',
   },
   counter: { alignSelf: 'flex-end' },
-  message: { flexDirection: 'row', gap: SPACING.xs, paddingHorizontal: SPACING.lg },
+  message: { paddingHorizontal: isLargeText ? 0 : SPACING.lg },
 }));

@@ -44,8 +44,19 @@ export function DateTile({ day, caption = 'weekdayShort' }: DateTileProps): Reac
   );
 }
 
-const useStyles = createStyles(({ colors, outline }) => ({
+const useStyles = createStyles(({ colors, outline, isLargeText }) => ({
   tile: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.tile, ...outline },
   iconTile: { width: 44, height: 44 },
-  dateTile: { minWidth: 52, padding: SPACING.xs + 1, backgroundColor: colors.cardInset },
+  dateTile: {
+    minWidth: 52,
+    padding: SPACING.xs + 1,
+    backgroundColor: colors.cardInset,
+    // It stands above its row's text there.
+    ...(isLargeText && {
+      flexDirection: 'row',
+      gap: SPACING.sm,
+      paddingVertical: 0,
+      paddingHorizontal: SPACING.md,
+    }),
+  },
 }));

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
 import { getPlatformAdapters } from '../platform';
-import { createStyles, RADIUS, SPACING } from '../theme';
+import { createStyles, RADIUS, SPACING, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { playErrorHaptic, playSuccessHaptic } from './haptics';
 import { Icon } from './Icon';
@@ -33,6 +33,7 @@ export function showErrorToast(message: string): void {
 
 /** At the top, where neither the keyboard nor a pinned action covers it. */
 export function ToastHost(): ReactElement | null {
+  const { isLargeText } = useTheme();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
@@ -47,11 +48,13 @@ export function ToastHost(): ReactElement | null {
   if (!toast) return null;
   return (
     <Animated.View entering={FadeInUp} style={[styles.toast, { top: top + SPACING.sm }]}>
-      <Icon
-        name={toast.isError ? 'alert-circle' : 'checkmark-circle'}
-        size={22}
-        color="background"
-      />
+      {!isLargeText && (
+        <Icon
+          name={toast.isError ? 'alert-circle' : 'checkmark-circle'}
+          size={22}
+          color="background"
+        />
+      )}
       <AppText variant="control" color="background">
         {toast.message}
       </AppText>

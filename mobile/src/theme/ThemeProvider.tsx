@@ -17,6 +17,8 @@ export type Theme = {
   isLargeText: boolean;
   /** Spread into every filled shape: in high contrast, an outline replaces the fill. */
   outline: Pick<ViewStyle, 'borderWidth' | 'borderColor'>;
+  /** Dims the screen behind a sheet or dialog. */
+  scrimColor: string;
   /** Scaled text styles. Use them with `allowFontScaling={false}`. */
   typography: Record<TextVariant, Pick<TextStyle, 'fontFamily' | 'fontSize' | 'lineHeight'>>;
 };
@@ -38,6 +40,7 @@ function createTheme(isDark: boolean, isHighContrast: boolean, textScale: number
     textScale,
     isLargeText: textScale >= LARGE_TEXT_SCALE,
     outline: isHighContrast ? { borderWidth: 2, borderColor: colors.divider } : {},
+    scrimColor: `rgba(0, 0, 0, ${isDark ? 0.75 : 0.55})`,
     typography: Object.fromEntries(textStyles) as Theme['typography'],
   };
 }

@@ -86,5 +86,3 @@ export const TONES = {
 } as const satisfies Record<string, { content: ColorName; container: ColorName }>;
 
 export type Tone = keyof typeof TONES;
-
-export const SCRIM_COLOR = 'rgba(0, 0, 0, 0.55)';

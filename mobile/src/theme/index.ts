@@ -1,4 +1,4 @@
-export { type ColorName, SCRIM_COLOR, type Tone, TONES } from './colors';
+export { type ColorName, type Tone, TONES } from './colors';
 export { createStyles } from './createStyles';
 export { FONTS } from './fonts';
 export { type Theme, useTheme } from './ThemeProvider';

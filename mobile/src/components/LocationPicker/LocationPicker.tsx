@@ -1,12 +1,11 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getPlatformAdapters } from '../../platform';
 import type { PositionResult } from '../../platform/location';
-import { createStyles, SPACING } from '../../theme';
+import { SPACING } from '../../theme';
 import type { Position } from '../../utils/distance';
-import { AppText } from '../AppText';
 import { TouchableCard } from '../Card';
 import { useAnnouncement } from '../hooks/accessibility';
 import { useOrigin } from '../hooks/useOrigin';
@@ -15,11 +14,11 @@ import { ListRow } from '../ListRow';
 import { LocationFailureBanner, type LocationFailure } from '../map/LocationFailureBanner';
 import { isMapAvailable } from '../map/MapCanvas';
 import { MapThumbnail } from '../map/MapThumbnail';
-import { FieldMessage } from '../TextField';
+import { OptionGrid, OptionTile } from '../OptionTile';
+import { FieldLabel, FieldMessage } from '../TextField';
 import { AddressField } from './AddressField';
 import type { PickedLocation } from './pickedLocation';
 import { PinSheet } from './PinSheet';
-import { SourceTile } from './SourceTile';
 import { useNearestStreetText } from './useNearestStreetText';
 
 type LocationPickerProps = {
@@ -58,7 +57,7 @@ function PositionCard({ position, sourceText, pinIcon, onPress }: PositionCardPr
 export function LocationPicker(props: LocationPickerProps): ReactElement {
   const { value, onChange, pinIcon = 'location', error } = props;
   const { t } = useTranslation();
-  const styles = useStyles();
+
   const origin = useOrigin();
   const [step, setStep] = useState<Step>('idle');
 
@@ -92,6 +91,7 @@ export function LocationPicker(props: LocationPickerProps): ReactElement {
 
   return (
     <View style={styles.picker}>
+      <FieldLabel title={t('locationPicker.label')} />
       {value?.position && (
         <PositionCard
           position={value.position}
@@ -102,34 +102,29 @@ export function LocationPicker(props: LocationPickerProps): ReactElement {
           onPress={() => setStep(step === 'idle' ? 'choosing' : 'idle')}
         />
       )}
-      {!value && (
-        <AppText variant="label" color="foregroundMuted" style={styles.label}>
-          {t('locationPicker.label')}
-        </AppText>
-      )}
       {(!value?.position || step !== 'idle') && (
-        <View style={styles.sources}>
-          <SourceTile
+        <OptionGrid>
+          <OptionTile
             icon="locate"
             title={t('locationPicker.useGps')}
             isBusy={step === 'locating'}
             onPress={() => setStep('locating')}
           />
           {isMapAvailable() && (
-            <SourceTile
+            <OptionTile
               icon="map-outline"
               title={t('locationPicker.usePin')}
               onPress={() => setStep('pinning')}
             />
           )}
           {!isTyped && (
-            <SourceTile
+            <OptionTile
               icon="create-outline"
               title={t('locationPicker.useAddress')}
               onPress={() => pickAddress('')}
             />
           )}
-        </View>
+        </OptionGrid>
       )}
       {(step === 'denied' || step === 'unavailable') && (
         <LocationFailureBanner failure={step} message={t('locationPicker.alternative')} />
@@ -156,8 +151,4 @@ export function LocationPicker(props: LocationPickerProps): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ isLargeText }) => ({
-  picker: { gap: SPACING.sm },
-  label: { paddingHorizontal: SPACING.lg },
-  sources: { flexDirection: isLargeText ? 'column' : 'row', gap: SPACING.sm },
-}));
+const styles = StyleSheet.create({ picker: { gap: SPACING.sm } });

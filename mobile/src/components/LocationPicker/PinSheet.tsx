@@ -7,6 +7,7 @@ import type { Position } from '../../utils/distance';
 import { createRegion, getRegionZoom, STREET_ZOOM } from '../../utils/mapRegion';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { useAnnouncement } from '../hooks/accessibility';
 import type { IconName } from '../Icon';
 import { MapCanvas } from '../map/MapCanvas';
 import { IconPin } from '../map/MapPins';
@@ -31,6 +32,7 @@ export function PinSheet(props: PinSheetProps): ReactElement {
   );
   const [visibleRegion, setVisibleRegion] = useState(targetRegion);
   const streetText = useNearestStreetText(visibleRegion);
+  useAnnouncement(streetText);
 
   function movePin(position: Position): void {
     const region = createRegion(position, getRegionZoom(visibleRegion, width), width);
@@ -46,7 +48,7 @@ export function PinSheet(props: PinSheetProps): ReactElement {
       onClose={onClose}
       footer={
         <>
-          <AppText aria-live="polite" variant="rowTitle" isCentered>
+          <AppText variant="rowTitle" isCentered>
             {streetText}
           </AppText>
           <Button

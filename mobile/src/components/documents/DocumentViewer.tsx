@@ -80,6 +80,7 @@ export function DocumentViewer({
     <Screen
       title={title}
       isScrollable={false}
+      isHeaderAlwaysPinned
       actions={
         isSuccess && (
           <IconButton icon="share-outline" label={t('common.share')} onPress={handleShare} />

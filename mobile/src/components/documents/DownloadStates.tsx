@@ -12,8 +12,8 @@ import { TextButton } from '../Button';
 import { Card } from '../Card';
 import { EmptyState } from '../EmptyState';
 import { useAnnouncement } from '../hooks/accessibility';
+import { ProgressBar } from '../ProgressBar';
 import { IconTile } from '../Tiles';
-import { DownloadProgress } from './DownloadProgress';
 
 type DownloadingStateProps = { document: DocumentRead; onCancel: () => void };
 
@@ -32,7 +32,7 @@ export function DownloadingState({
         <AppText variant="heading" isCentered>
           {t('documents.downloading')}
         </AppText>
-        <DownloadProgress progress={progress} />
+        <ProgressBar label={t('documents.downloading')} progress={progress} />
         <AppText variant="secondary" color="foregroundMuted" isCentered>
           {t('documents.progress', {
             percent: Math.round(progress * 100),

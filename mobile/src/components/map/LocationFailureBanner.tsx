@@ -18,7 +18,7 @@ export function LocationFailureBanner(props: LocationFailureBannerProps): ReactE
   const { failure, message } = props;
   const { t } = useTranslation();
   const title = t(`locationPicker.${failure}`);
-  const settingsAction = { actionTitle: t('locationPicker.settings'), onPress: openAppSettings };
+  const settingsAction = { actionTitle: t('common.openSettings'), onPress: openAppSettings };
   useAnnouncement(`${title}. ${message}`);
 
   return (

@@ -19,7 +19,6 @@ export const locationPicker = defineMessages({
     denied: 'Location access is off',
     unavailable: 'We could not find you',
     alternative: 'You can type the address instead.',
-    settings: 'Settings',
   },
   cs: {
     label: 'Kde to je?',
@@ -39,6 +38,5 @@ export const locationPicker = defineMessages({
     denied: 'Přístup k poloze je vypnutý',
     unavailable: 'Polohu se nepodařilo zjistit',
     alternative: 'Místo toho můžete napsat adresu.',
-    settings: 'Nastavení',
   },
 });

@@ -38,7 +38,7 @@ function StatementCard({ icon, title, text }: StatementCardProps): ReactElement 
     <Card>
       <View style={styles.heading}>
         {!isLargeText && <IconTile icon={icon} />}
-        <AppText role="heading" variant="button">
+        <AppText role="heading" variant="rowTitle">
           {title}
         </AppText>
       </View>

@@ -39,25 +39,26 @@ function OutcomeBanner({
   );
 }
 
-function ChangeActions({ appointment }: AppointmentProps): ReactElement {
+function MoveButton({ appointment }: AppointmentProps): ReactElement {
   const { t } = useTranslation();
-  const { requestMove, requestCancellation, isCancelling } = useAppointmentChanges(appointment);
+  const { requestMove } = useAppointmentChanges(appointment);
 
   return (
-    <>
-      <Button
-        variant="secondary"
-        icon="swap-horizontal"
-        title={t('appointments.move.title')}
-        onPress={requestMove}
-      />
-      <Button
-        variant="destructive"
-        title={t('appointments.cancellation.open')}
-        isBusy={isCancelling}
-        onPress={requestCancellation}
-      />
-    </>
+    <Button icon="swap-horizontal" title={t('appointments.move.title')} onPress={requestMove} />
+  );
+}
+
+function CancelButton({ appointment }: AppointmentProps): ReactElement {
+  const { t } = useTranslation();
+  const { requestCancellation, isCancelling } = useAppointmentChanges(appointment);
+
+  return (
+    <Button
+      variant="destructive"
+      title={t('appointments.cancellation.open')}
+      isBusy={isCancelling}
+      onPress={requestCancellation}
+    />
   );
 }
 
@@ -93,6 +94,7 @@ function AppointmentDetails({
           />
         ) : null}
       </ListGroup>
+      {isBooked && <CancelButton appointment={appointment} />}
     </>
   );
 }
@@ -108,7 +110,7 @@ export function AppointmentDetailScreen({
   const isBooked = appointment !== undefined && isActive(appointment, now);
 
   const footer = isBooked ? (
-    <ChangeActions appointment={appointment} />
+    <MoveButton appointment={appointment} />
   ) : (
     appointment && (
       <Button

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { AppointmentRead } from '../../api/generated';
 import { useAppointments } from '../../api/officeQueries';
@@ -14,7 +15,7 @@ import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { ListSkeleton } from '../../components/Skeleton';
 import { DateTile } from '../../components/Tiles';
-import { useTheme } from '../../theme';
+import { SPACING, useTheme } from '../../theme';
 import { formatDateTime } from '../../utils/dateFormat';
 import { getDistrictDay } from '../../utils/districtTime';
 import { joinDetails, joinSpokenParts } from '../../utils/text';
@@ -52,7 +53,11 @@ function AppointmentRow({
       label={joinSpokenParts(counter.name, formatDateTime(start, now, 'long'), outcomeTitle)}
       onPress={() => navigation.navigate('AppointmentDetail', { id })}
     >
-      {outcome && outcomeTitle ? <Badge title={outcomeTitle} {...BADGES[outcome]} /> : null}
+      {outcome && outcomeTitle ? (
+        <View style={styles.badge}>
+          <Badge title={outcomeTitle} {...BADGES[outcome]} />
+        </View>
+      ) : null}
     </ListRow>
   );
 }
@@ -69,7 +74,11 @@ export function AppointmentListScreen(): ReactElement {
       title={t('appointments.title')}
       isScrollable={false}
       footer={
-        <Button title={t('appointments.book')} onPress={() => navigation.navigate('BookCounter')} />
+        <Button
+          icon="add"
+          title={t('appointments.book')}
+          onPress={() => navigation.navigate('BookCounter')}
+        />
       }
     >
       <QueryBoundary query={appointmentsQuery} skeleton={<ListSkeleton rowCount={3} />}>
@@ -95,3 +104,5 @@ export function AppointmentListScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ badge: { marginTop: SPACING.xs } });

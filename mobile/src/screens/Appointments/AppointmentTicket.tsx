@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import type { AppointmentRead } from '../../api/generated';
 import { AppText } from '../../components/AppText';
 import { Card, ListGroup } from '../../components/Card';
 import { useNow } from '../../components/hooks/useNow';
-import { Icon } from '../../components/Icon';
+import { IconLine } from '../../components/IconLine';
 import { ListRow } from '../../components/ListRow';
-import { createStyles, SPACING, useTheme } from '../../theme';
+import { SPACING, useTheme } from '../../theme';
 import { capitalizeText } from '../../utils/dateFormat';
 import { joinSpokenParts, spellCharacters } from '../../utils/text';
 import { isActive, isPastChangeDeadline } from './appointmentRules';
@@ -20,7 +20,7 @@ type AppointmentProps = { appointment: AppointmentRead };
 export function AppointmentTicket({ appointment }: AppointmentProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const styles = useStyles();
+
   const now = useNow();
   const { counter, start, end, status, changeDeadline } = appointment;
   const code = formatBookingCode(appointment.code);
@@ -80,15 +80,14 @@ export function AppointmentTicket({ appointment }: AppointmentProps): ReactEleme
 
 export function BringCard({ text }: { text: string }): ReactElement | null {
   const { t } = useTranslation();
-  const styles = useStyles();
+
   if (!text) return null;
 
   return (
     <Card accessible aria-label={joinSpokenParts(t('appointments.bring'), text)}>
-      <View style={styles.bringTitle}>
-        <Icon name="document-text-outline" color="primary" />
+      <IconLine icon="document-text-outline" color="primary" variant="rowTitle">
         <AppText variant="rowTitle">{t('appointments.bring')}</AppText>
-      </View>
+      </IconLine>
       <AppText variant="secondary" color="foregroundMuted">
         {text}
       </AppText>
@@ -96,9 +95,8 @@ export function BringCard({ text }: { text: string }): ReactElement | null {
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   stub: { gap: 2, paddingVertical: SPACING.lg + SPACING.xs, paddingHorizontal: SPACING.sm },
   code: { letterSpacing: 3 },
   cancelledCode: { textDecorationLine: 'line-through' },
-  bringTitle: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-}));
+});

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { SlotRead } from '../../api/generated';
 import { AppText } from '../../components/AppText';
-import { Chip } from '../../components/Chip';
+import { ChipGroup } from '../../components/Chip';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
-import { createStyles, MIN_TARGET_SIZE, SPACING } from '../../theme';
+import { MIN_TARGET_SIZE, SPACING } from '../../theme';
 import { formatTime } from '../../utils/dateFormat';
 import { groupFreeStarts } from './appointmentRules';
 
@@ -21,7 +21,7 @@ type TimeGridProps = {
 
 export function TimeGrid({ slots, selectedStart, onSelect }: TimeGridProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
+
   const startsByDayPart = groupFreeStarts(slots);
   const dayParts = DAY_PARTS.filter((dayPart) => startsByDayPart[dayPart].length > 0);
 
@@ -35,23 +35,16 @@ export function TimeGrid({ slots, selectedStart, onSelect }: TimeGridProps): Rea
           <AppText role="heading" variant="secondary" color="foregroundMuted">
             {t(`appointments.slots.${dayPart}`)}
           </AppText>
-          <View
-            role="radiogroup"
-            aria-label={t(`appointments.slots.${dayPart}`)}
-            style={styles.grid}
-          >
-            {startsByDayPart[dayPart].map((start) => (
-              <View key={start} style={styles.cell}>
-                <Chip
-                  role="radio"
-                  title={formatTime(start)}
-                  isSelected={start === selectedStart}
-                  onPress={() => onSelect(start)}
-                  style={styles.chip}
-                />
-              </View>
-            ))}
-          </View>
+          <ChipGroup
+            isGrid
+            label={t(`appointments.slots.${dayPart}`)}
+            options={startsByDayPart[dayPart].map((start) => ({
+              value: start,
+              title: formatTime(start),
+            }))}
+            value={selectedStart ?? ''}
+            onChange={onSelect}
+          />
         </View>
       ))}
     </>
@@ -59,25 +52,24 @@ export function TimeGrid({ slots, selectedStart, onSelect }: TimeGridProps): Rea
 }
 
 export function TimeGridSkeleton(): ReactElement {
-  const styles = useStyles();
-
   return (
     <Skeleton>
       <SkeletonBlock height={19} width="25%" />
-      <View style={styles.grid}>
+      <View style={styles.skeletonGrid}>
         {Array.from({ length: SKELETON_CELL_COUNT }, (_, index) => (
-          <View key={index} style={styles.cell}>
-            <SkeletonBlock height={MIN_TARGET_SIZE} />
-          </View>
+          <SkeletonBlock key={index} height={MIN_TARGET_SIZE} width="23%" />
         ))}
       </View>
     </Skeleton>
   );
 }
 
-const useStyles = createStyles(({ textScale }) => ({
+const styles = StyleSheet.create({
   dayPart: { gap: SPACING.sm, marginTop: SPACING.xs },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
-  cell: { width: `${100 / Math.max(2, Math.floor(4 / textScale))}%`, padding: SPACING.xs },
-  chip: { paddingHorizontal: 0, gap: 2 },
-}));
+  skeletonGrid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: SPACING.sm,
+  },
+});

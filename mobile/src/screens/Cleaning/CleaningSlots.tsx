@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { CleaningSlotRead } from '../../api/generated';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
 import { ReminderButton } from '../../components/ReminderButton';
+import { RowWithAction } from '../../components/RowWithAction';
 import { DateTile } from '../../components/Tiles';
 import { useReminderStore } from '../../storage/reminderStore';
 import { useSettingsStore } from '../../storage/settingsStore';
 import { createCleaningTarget } from '../../sync/reminders';
 import { isCleaningReminderOn } from '../../sync/reminders/reminderSources';
-import { createStyles, SPACING } from '../../theme';
+import { SPACING } from '../../theme';
 import { formatCleaningWindow } from '../../utils/cleaning';
 import { capitalizeText, formatDay, formatRelativeDay } from '../../utils/dateFormat';
 import { countDaysBetween, getDistrictDay } from '../../utils/districtTime';
@@ -32,7 +32,7 @@ type NextCleaningCardProps = { slot: CleaningSlotRead; now: Date };
 
 export function NextCleaningCard({ slot, now }: NextCleaningCardProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
+
   const dayCount = countDaysBetween(getDistrictDay(now), slot.date);
   const headline =
     dayCount > 1 ? t('cleaning.inDays', { count: dayCount }) : formatRelativeDay(slot.date, now);
@@ -63,31 +63,17 @@ export function NextCleaningCard({ slot, now }: NextCleaningCardProps): ReactEle
 }
 
 export function LaterCleaningRow({ slot }: { slot: CleaningSlotRead }): ReactElement {
-  const styles = useStyles();
   const details = [formatCleaningWindow(slot), slot.streetSection].filter(Boolean);
 
   return (
-    <View style={styles.row}>
-      <ListRow
-        leading={<DateTile day={slot.date} caption="monthShort" />}
-        title={capitalizeText(formatDay(slot.date, 'weekday'))}
-        subtitle={details.join('\n')}
-        label={joinSpokenParts(formatDay(slot.date, 'long'), ...details)}
-        style={styles.rowText}
-      />
-      <SlotReminderButton slot={slot} variant="inline" />
-    </View>
+    <RowWithAction
+      leading={<DateTile day={slot.date} caption="monthShort" />}
+      title={capitalizeText(formatDay(slot.date, 'weekday'))}
+      subtitle={details.join('\n')}
+      label={joinSpokenParts(formatDay(slot.date, 'long'), ...details)}
+      action={<SlotReminderButton slot={slot} variant="inline" />}
+    />
   );
 }
 
-const useStyles = createStyles(({ isLargeText }) => ({
-  summary: { gap: SPACING.xs, marginBottom: SPACING.sm },
-  row: {
-    flexDirection: isLargeText ? 'column' : 'row',
-    alignItems: isLargeText ? 'stretch' : 'center',
-    columnGap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: isLargeText ? SPACING.sm : 0,
-  },
-  rowText: { flex: isLargeText ? undefined : 1, paddingHorizontal: 0 },
-}));
+const styles = StyleSheet.create({ summary: { gap: SPACING.xs, marginBottom: SPACING.sm } });

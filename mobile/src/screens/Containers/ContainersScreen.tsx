@@ -68,6 +68,7 @@ export function ContainersScreen(): ReactElement {
         <ChipRow>
           <Chip
             role="checkbox"
+            icon={isNearbyOnly ? 'checkmark' : 'location-outline'}
             title={
               origin.source === 'user'
                 ? t('containers.nearUser')

@@ -11,7 +11,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { GroupedList, type ListSection } from '../../components/GroupedList';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
-import { DetailSkeleton } from '../../components/Skeleton';
+import { TextSkeleton } from '../../components/Skeleton';
 import { SPACING } from '../../theme';
 import { splitParagraphs } from './paragraphs';
 
@@ -58,7 +58,7 @@ export function DocumentTextScreen({ route }: StaticScreenProps<{ id: string }>)
 
   return (
     <Screen title={t('documents.textTitle')} isScrollable={false}>
-      <QueryBoundary query={textQuery} skeleton={<DetailSkeleton />}>
+      <QueryBoundary query={textQuery} skeleton={<TextSkeleton />}>
         {({ pageTexts }) => <PageList pageTexts={pageTexts} />}
       </QueryBoundary>
     </Screen>

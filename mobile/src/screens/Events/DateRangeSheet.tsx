@@ -65,6 +65,7 @@ export function DateRangeSheet({
         ))}
       </ChipRow>
       <MonthCalendar
+        today={today}
         initialDay={initialRange?.firstDay ?? today}
         selectedRange={range}
         isDayAvailable={(day) => (isPast ? day <= today : day >= today)}

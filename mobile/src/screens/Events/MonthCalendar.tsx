@@ -15,6 +15,7 @@ import type { DayRange } from '../../utils/eventTime';
 const WEEK_LENGTH = 7;
 
 type MonthCalendarProps = {
+  today: Day;
   initialDay: Day;
   selectedRange: DayRange | undefined;
   isDayAvailable: (day: Day) => boolean;
@@ -26,6 +27,7 @@ function listDays(firstDay: Day, length: number): Day[] {
 }
 
 export function MonthCalendar({
+  today,
   initialDay,
   selectedRange,
   isDayAvailable,
@@ -54,6 +56,7 @@ export function MonthCalendar({
         onPress={() => onSelectDay(day)}
         style={[
           styles.cell,
+          day === today && styles.todayCell,
           isSelected && styles.selectedCell,
           !isAvailable && styles.unavailableCell,
         ]}
@@ -125,6 +128,7 @@ const useStyles = createStyles(({ colors, isLargeText, typography }) => ({
     justifyContent: 'center',
     borderRadius: RADIUS.tile,
   },
+  todayCell: { borderWidth: 2, borderColor: colors.primary },
   selectedCell: { backgroundColor: colors.primary },
   unavailableCell: { opacity: 0.35 },
   dayNumber: { fontFamily: typography.rowTitle.fontFamily, fontSize: isLargeText ? 26 : 16 },

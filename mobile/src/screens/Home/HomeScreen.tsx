@@ -18,11 +18,15 @@ import { Shortcuts } from './Shortcuts';
 
 function HomeSkeleton(): ReactElement {
   return (
-    <Skeleton>
+    <>
       <SkeletonBlock height={92} />
-      <SkeletonBlock height={158} />
-      <SkeletonRows rowCount={4} />
-    </Skeleton>
+      <Shortcuts />
+      <Skeleton>
+        <SkeletonBlock height={26} width="40%" />
+        <SkeletonBlock height={158} />
+        <SkeletonRows rowCount={3} />
+      </Skeleton>
+    </>
   );
 }
 
@@ -55,7 +59,7 @@ export function HomeScreen(): ReactElement {
       }
       onRefresh={homeQuery.refetch}
     >
-      {!homeQuery.data && <Shortcuts />}
+      {!homeQuery.data && homeQuery.isError && <Shortcuts />}
       <QueryBoundary query={homeQuery} skeleton={<HomeSkeleton />}>
         {(home) => <HomeContent home={home} now={now} onRetry={homeQuery.refetch} />}
       </QueryBoundary>

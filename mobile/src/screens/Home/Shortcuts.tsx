@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { TouchableCard } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { createStyles, SPACING } from '../../theme';
+import { OptionGrid, OptionTile } from '../../components/OptionTile';
+import { SPACING, useTheme } from '../../theme';
 
 export function Shortcuts(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const styles = useStyles();
+  const { isLargeText } = useTheme();
   const openWasteMap = (): void =>
     navigation.navigate('Tabs', { screen: 'Map', params: { layer: 'collection_point' } });
 
@@ -23,32 +21,22 @@ export function Shortcuts(): ReactElement {
   ] as const;
 
   return (
-    <View style={styles.shortcuts}>
+    <OptionGrid>
       {shortcuts.map(({ name, icon, onPress }) => (
-        <TouchableCard
+        <OptionTile
           key={name}
+          icon={icon}
+          title={t(`home.shortcuts.${name}.title`)}
           label={t(`home.shortcuts.${name}.label`)}
           onPress={onPress}
-          style={styles.shortcut}
-        >
-          <Icon name={icon} size={24} color="primary" />
-          <AppText variant="secondary" style={styles.title}>
-            {t(`home.shortcuts.${name}.title`)}
-          </AppText>
-        </TouchableCard>
+          style={!isLargeText && styles.shortcut}
+        />
       ))}
-    </View>
+    </OptionGrid>
   );
 }
 
-const useStyles = createStyles(({ isLargeText, typography }) => ({
-  shortcuts: { flexDirection: isLargeText ? 'column' : 'row', gap: SPACING.sm },
-  shortcut: {
-    alignItems: 'center',
-    paddingVertical: SPACING.md,
-    ...(isLargeText
-      ? { flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SPACING.lg }
-      : { flexGrow: 1, minWidth: 60, gap: SPACING.xs, flexBasis: 0 }),
-  },
-  title: { fontFamily: typography.control.fontFamily },
-}));
+// Sized by their titles, so that all four fit one line at 125 % text.
+const styles = StyleSheet.create({
+  shortcut: { flexBasis: 'auto', minWidth: '22%', paddingVertical: SPACING.md },
+});

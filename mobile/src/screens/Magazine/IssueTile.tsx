@@ -8,7 +8,7 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { type Artwork, CoverImage } from '../../components/CoverImage';
-import { DownloadProgress } from '../../components/documents/DownloadProgress';
+import { ProgressBar } from '../../components/ProgressBar';
 import { Touchable } from '../../components/Touchable';
 import { useDownloadProgress } from '../../storage/downloadStore';
 import { createStyles, RADIUS, SPACING } from '../../theme';
@@ -51,7 +51,9 @@ export function IssueTile({ issue }: { issue: Issue }): ReactElement {
 
   return (
     <View style={styles.tile}>
-      <IssueCover issue={issue} />
+      <View style={styles.tileCover}>
+        <IssueCover issue={issue} />
+      </View>
       <View style={styles.actions}>
         <View style={styles.texts}>
           <AppText aria-hidden variant="rowTitle">
@@ -62,7 +64,7 @@ export function IssueTile({ issue }: { issue: Issue }): ReactElement {
               {formatFileSize(issue.document.byteCount)}
             </AppText>
           ) : (
-            <DownloadProgress progress={progress} />
+            <ProgressBar label={t('documents.downloading')} progress={progress} />
           )}
         </View>
         <DownloadButton issue={issue} isDownloading={progress !== undefined} />
@@ -92,7 +94,9 @@ export function LatestIssueCard({ issue }: { issue: Issue }): ReactElement {
           {issue.title ? `${issueName}\n` : ''}
           {describeDocument(issue.document)}
         </AppText>
-        {progress !== undefined && <DownloadProgress progress={progress} />}
+        {progress !== undefined && (
+          <ProgressBar label={t('documents.downloading')} progress={progress} />
+        )}
         <View style={[styles.actions, styles.latestActions]}>
           <Button
             title={t('magazine.read')}
@@ -108,12 +112,13 @@ export function LatestIssueCard({ issue }: { issue: Issue }): ReactElement {
 
 const useStyles = createStyles(({ isLargeText, outline }) => ({
   tile: { flex: 1, gap: SPACING.sm },
+  tileCover: { width: isLargeText ? '60%' : '100%' },
   cover: { width: '100%', aspectRatio: A4_ASPECT_RATIO, borderRadius: RADIUS.tile, ...outline },
   badge: { position: 'absolute', left: SPACING.sm, right: SPACING.sm, bottom: SPACING.sm },
   actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   texts: { flex: 1, gap: 2 },
   latestCard: { flexDirection: isLargeText ? 'column' : 'row', gap: SPACING.lg },
-  latestCover: { width: isLargeText ? '100%' : '42%' },
+  latestCover: { width: isLargeText ? '60%' : '42%' },
   latestTexts: { gap: SPACING.xs, ...(!isLargeText && { flex: 1 }) },
   latestActions: { marginTop: 'auto', paddingTop: SPACING.xs },
 }));

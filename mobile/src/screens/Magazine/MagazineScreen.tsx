@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { useRefreshControl } from '../../components/hooks/useRefreshControl';
+import { ListHeaderContext, ListReplacement } from '../../components/ListHeader';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen, useContentBottomPadding } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -52,16 +53,19 @@ function IssueGrid({ issues, onRefresh }: IssueGridProps): ReactElement {
   const columnCount = useTheme().isLargeText ? 1 : 2;
   const paddingBottom = useContentBottomPadding();
   const refreshControl = useRefreshControl(onRefresh);
+  const screenHeader = use(ListHeaderContext);
   const [latestIssue, ...olderIssues] = issues;
 
   if (!latestIssue) {
     return (
-      <EmptyState
-        artwork={MAGAZINE_ARTWORK}
-        title={t('magazine.emptyTitle')}
-        message={t('magazine.emptyMessage')}
-        action={{ title: t('magazine.checkAgain'), onPress: onRefresh }}
-      />
+      <ListReplacement>
+        <EmptyState
+          artwork={MAGAZINE_ARTWORK}
+          title={t('magazine.emptyTitle')}
+          message={t('magazine.emptyMessage')}
+          action={{ title: t('magazine.checkAgain'), onPress: onRefresh }}
+        />
+      </ListReplacement>
     );
   }
   return (
@@ -70,7 +74,12 @@ function IssueGrid({ issues, onRefresh }: IssueGridProps): ReactElement {
         data={buildGridRows(olderIssues, columnCount)}
         keyExtractor={(row) => row.key}
         renderItem={({ item }) => <IssueRow row={item} columnCount={columnCount} />}
-        ListHeaderComponent={<LatestIssueCard issue={latestIssue} />}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {screenHeader}
+            <LatestIssueCard issue={latestIssue} />
+          </View>
+        }
         ListFooterComponent={<StorageSummary issues={issues} />}
         refreshControl={refreshControl}
         contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom }}
@@ -107,6 +116,7 @@ export function MagazineScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   list: { flex: 1, marginHorizontal: -SPACING.lg },
+  header: { gap: SPACING.md },
   section: { gap: SPACING.md, paddingTop: SPACING.lg },
   row: { flexDirection: 'row', gap: SPACING.md },
   cell: { flex: 1 },

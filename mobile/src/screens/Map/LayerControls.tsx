@@ -5,7 +5,7 @@ import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 're
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { PLACE_APPEARANCES, PLACE_TYPES } from '../../components/places/placeAppearance';
-import { SPACING } from '../../theme';
+import { SPACING, useTheme } from '../../theme';
 import { toggleLayer, useFilterStore } from './filterStore';
 import { LayerSheet } from './LayerSheet';
 
@@ -16,6 +16,7 @@ export function LayerControls({
   controlStyle?: StyleProp<ViewStyle>;
 }): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const { layers, wasteTypes } = useFilterStore();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const wasteFilterCount = layers.includes('collection_point') ? wasteTypes.length : 0;
@@ -39,17 +40,19 @@ export function LayerControls({
           onPress={() => setIsSheetOpen(true)}
           style={controlStyle}
         />
-        {PLACE_TYPES.map((layer) => (
-          <Chip
-            key={layer}
-            role="checkbox"
-            icon={PLACE_APPEARANCES[layer].icon}
-            title={t(`map.layers.${layer}`)}
-            isSelected={layers.includes(layer)}
-            onPress={() => toggleLayer(layer)}
-            style={controlStyle}
-          />
-        ))}
+        {/* In large text not even one chip fits; the sheet has the same toggles. */}
+        {!isLargeText &&
+          PLACE_TYPES.map((layer) => (
+            <Chip
+              key={layer}
+              role="checkbox"
+              icon={PLACE_APPEARANCES[layer].icon}
+              title={t(`map.layers.${layer}`)}
+              isSelected={layers.includes(layer)}
+              onPress={() => toggleLayer(layer)}
+              style={controlStyle}
+            />
+          ))}
       </ScrollView>
       <LayerSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </View>

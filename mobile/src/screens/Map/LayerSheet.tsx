@@ -23,7 +23,7 @@ function WasteTypeFilter(): ReactElement {
 
   return (
     <>
-      <AppText role="heading" variant="label" color="foregroundMuted">
+      <AppText role="heading" variant="rowTitle">
         {t('map.wasteFilter')}
       </AppText>
       <View style={styles.chips}>

@@ -21,7 +21,7 @@ import { createPlaceSearch } from '../../components/places/placeSearch';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
-import { SPACING } from '../../theme';
+import { SPACING, useTheme } from '../../theme';
 import { DestinationActions } from './DestinationActions';
 import { DestinationHeader } from './DestinationHeader';
 import { resetFilter } from './filterStore';
@@ -72,6 +72,7 @@ export function ListMode(props: ListModeProps): ReactElement {
   const { placesQuery, filteredPlaces, linkedDestination, origin, onShowMap } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isLargeText } = useTheme();
   const now = useNow();
   const [searchText, setSearchText] = useState('');
   const deferredSearchText = useDeferredValue(searchText);
@@ -88,7 +89,7 @@ export function ListMode(props: ListModeProps): ReactElement {
   const header = (
     <>
       {linkedDestination && (
-        <Card>
+        <Card style={styles.linkedCard}>
           <DestinationHeader destination={linkedDestination} origin={origin.position} />
           <DestinationActions destination={linkedDestination} />
         </Card>
@@ -122,7 +123,10 @@ export function ListMode(props: ListModeProps): ReactElement {
       actions={
         <>
           <IconButton icon="add" label={t('sharedPlaces.shareTitle')} onPress={openShareForm} />
-          {isMapAvailable() && (
+          {isMapAvailable() && isLargeText && (
+            <IconButton icon="map-outline" label={t('map.showMap')} onPress={onShowMap} />
+          )}
+          {isMapAvailable() && !isLargeText && (
             <Chip
               icon="map-outline"
               title={t('map.map')}
@@ -157,6 +161,7 @@ export function ListMode(props: ListModeProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  linkedCard: { gap: SPACING.md },
   caption: {
     minHeight: SPACING.xxl,
     marginVertical: -SPACING.xs,

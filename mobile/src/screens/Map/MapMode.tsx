@@ -88,7 +88,11 @@ export function MapMode(props: MapModeProps): ReactElement {
           />
           {locator.isLocating ? (
             <View style={[styles.spinner, styles.floating]}>
-              <ActivityIndicator aria-label={t('map.locating')} color={colors.primary} />
+              <ActivityIndicator
+                accessible
+                accessibilityLabel={t('map.locating')}
+                color={colors.primary}
+              />
             </View>
           ) : (
             <IconButton

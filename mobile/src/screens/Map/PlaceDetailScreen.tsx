@@ -1,7 +1,7 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { PlaceRead } from '../../api/generated';
 import { useActivePlaces } from '../../api/placeQueries';
@@ -15,6 +15,7 @@ import { PLACE_APPEARANCES } from '../../components/places/placeAppearance';
 import { NotFoundState, QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
 import { DetailSkeleton } from '../../components/Skeleton';
+import { SPACING } from '../../theme';
 import { DestinationActions } from './DestinationActions';
 import { DestinationHeader } from './DestinationHeader';
 import { PlaceDetails } from './PlaceDetails';
@@ -31,7 +32,7 @@ function PlaceContent({ place }: { place: PlaceRead }): ReactElement {
 
   return (
     <>
-      <Card>
+      <Card style={styles.card}>
         <DestinationHeader destination={place} origin={origin.position} />
         <PlaceDetails place={place} />
       </Card>
@@ -40,6 +41,7 @@ function PlaceContent({ place }: { place: PlaceRead }): ReactElement {
           <MapThumbnail position={place} {...appearance} />
           <View aria-hidden>
             <ListRow
+              isAlwaysInline
               title={t('map.showOnMap')}
               trailing={<Icon name="chevron-forward" size={18} color="foregroundMuted" />}
             />
@@ -66,3 +68,5 @@ export function PlaceDetailScreen({ route }: StaticScreenProps<{ id: string }>):
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: SPACING.md } });

@@ -8,6 +8,7 @@ import { Badge } from '../../components/Badge';
 import { CoverImage } from '../../components/CoverImage';
 import { useNow } from '../../components/hooks/useNow';
 import { Icon, type IconName } from '../../components/Icon';
+import { IconLine } from '../../components/IconLine';
 import {
   PLACE_APPEARANCES,
   WASTE_APPEARANCES,
@@ -24,12 +25,11 @@ function Fact({ icon, label, text }: FactProps): ReactElement | null {
   if (!text) return null;
 
   return (
-    <View accessible aria-label={`${label}: ${text}`} style={styles.fact}>
-      <Icon name={icon} size={19} color="foregroundMuted" />
+    <IconLine accessible aria-label={`${label}: ${text}`} icon={icon}>
       <AppText variant="secondary" color="foregroundMuted">
         {text}
       </AppText>
-    </View>
+    </IconLine>
   );
 }
 
@@ -69,7 +69,10 @@ export function PlaceDetails({ place }: { place: PlaceRead }): ReactElement {
         text={place.isApproximate ? t('map.approximate') : null}
       />
       {place.type === 'large_container' && (
-        <ReminderButton variant="inline" target={createContainerTarget(place)} />
+        <View style={styles.reminder}>
+          <Icon name="notifications-outline" size={18} color="primary" />
+          <ReminderButton variant="inline" target={createContainerTarget(place)} />
+        </View>
       )}
     </>
   );
@@ -78,5 +81,10 @@ export function PlaceDetails({ place }: { place: PlaceRead }): ReactElement {
 const styles = StyleSheet.create({
   photo: { height: 130, borderRadius: RADIUS.field },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  fact: { flexDirection: 'row', gap: SPACING.md },
+  reminder: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginVertical: -SPACING.sm,
+  },
 });

@@ -8,7 +8,7 @@ import { AppText } from '../../components/AppText';
 import { TextButton } from '../../components/Button';
 import { useAnnouncement } from '../../components/hooks/accessibility';
 import { useNow } from '../../components/hooks/useNow';
-import { SPACING } from '../../theme';
+import { SPACING, useTheme } from '../../theme';
 import type { Position } from '../../utils/distance';
 import { DestinationActions } from './DestinationActions';
 import { DestinationHeader } from './DestinationHeader';
@@ -53,6 +53,7 @@ type SelectionSheetProps = SharedProps & {
 export function SelectionSheet(props: SelectionSheetProps): ReactElement {
   const { destinations, origin, topPosition, onSelect } = props;
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const destination = destinations.length === 1 ? destinations[0] : undefined;
   const title = destination?.name ?? t('map.placeCount', { count: destinations.length });
   const sheetProps = { topPosition, onClose: () => onSelect(null) };
@@ -76,8 +77,10 @@ export function SelectionSheet(props: SelectionSheetProps): ReactElement {
       header={<DestinationHeader destination={destination} origin={origin} />}
       {...sheetProps}
     >
+      {/* In large text, the details would push the main action out of view. */}
+      {isLargeText && <DestinationActions destination={destination} />}
       {isPlace(destination) && <PlaceDetails place={destination} />}
-      <DestinationActions destination={destination} />
+      {!isLargeText && <DestinationActions destination={destination} />}
     </MapSheet>
   );
 }

@@ -21,7 +21,7 @@ export function DisplaySettingsScreen(): ReactElement {
     <Screen title={t('settings.display')}>
       <SectionHeader title={t('settings.textSize')} />
       <ChipGroup
-        isWrapping
+        isGrid
         label={t('settings.textSize')}
         options={TEXT_SCALES.map((value) => ({
           value,

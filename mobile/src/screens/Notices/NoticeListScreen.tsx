@@ -10,6 +10,7 @@ import { EmptyState, NoMatchesState } from '../../components/EmptyState';
 import { GroupedList } from '../../components/GroupedList';
 import { useResultAnnouncement } from '../../components/hooks/accessibility';
 import { useNow } from '../../components/hooks/useNow';
+import { ListReplacement } from '../../components/ListHeader';
 import { ListRow } from '../../components/ListRow';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
@@ -83,12 +84,14 @@ function NoticeList({ notices, today, onRefresh }: NoticeListProps): ReactElemen
 
   if (notices.length === 0) {
     return (
-      <EmptyState
-        artwork={{ icon: 'document-text', palette: 'blue' }}
-        title={t('notices.emptyTitle')}
-        message={t('notices.emptyMessage')}
-        action={{ title: t('notices.checkAgain'), onPress: onRefresh }}
-      />
+      <ListReplacement>
+        <EmptyState
+          artwork={{ icon: 'reader', palette: 'blue' }}
+          title={t('notices.emptyTitle')}
+          message={t('notices.emptyMessage')}
+          action={{ title: t('notices.checkAgain'), onPress: onRefresh }}
+        />
+      </ListReplacement>
     );
   }
 

@@ -7,7 +7,8 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { callPhoneNumber } from '../../components/deviceActions';
-import { Icon, type IconName } from '../../components/Icon';
+import { type IconName } from '../../components/Icon';
+import { IconLine } from '../../components/IconLine';
 import { IconTile } from '../../components/Tiles';
 import { SPACING, useTheme } from '../../theme';
 import { spellCharacters } from '../../utils/text';
@@ -15,22 +16,13 @@ import { spellCharacters } from '../../utils/text';
 type DetailProps = { icon: IconName; title: string; text: string };
 
 function Detail({ icon, title, text }: DetailProps): ReactElement {
-  const { isLargeText } = useTheme();
-
   return (
-    <View accessible style={styles.detail}>
-      {!isLargeText && (
-        <View style={styles.detailIcon}>
-          <Icon name={icon} color="foregroundMuted" />
-        </View>
-      )}
-      <View style={styles.texts}>
-        <AppText variant="secondary" color="foregroundMuted">
-          {title}
-        </AppText>
-        <AppText>{text}</AppText>
-      </View>
-    </View>
+    <IconLine accessible icon={icon}>
+      <AppText variant="secondary" color="foregroundMuted">
+        {title}
+      </AppText>
+      <AppText>{text}</AppText>
+    </IconLine>
   );
 }
 
@@ -69,7 +61,5 @@ export function OfficerCard({ area }: { area: OfficerAreaRead }): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: SPACING.lg },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  detail: { flexDirection: 'row', gap: SPACING.md },
-  detailIcon: { paddingTop: 2 },
   texts: { flex: 1, gap: 2 },
 });

@@ -30,6 +30,7 @@ function AppScreenRow({ item }: RowProps<AppScreen>): ReactElement {
   return (
     <ListRow
       icon={item.icon}
+      tone={item.tone}
       title={t(`search.screens.${item.id}.title`)}
       onPress={() => item.openScreen(navigation)}
     />
@@ -40,8 +41,8 @@ function GuideRow({ item }: RowProps<LifeSituationRead>): ReactElement {
   const navigation = useNavigation();
   return (
     <ListRow
-      icon="compass"
-      tone="tertiary"
+      icon="trail-sign"
+      tone="info"
       title={item.title}
       subtitle={item.category}
       onPress={() => navigation.navigate('SituationDetail', { id: item.id })}
@@ -105,8 +106,8 @@ function NoticeRow({ item }: RowProps<NoticeRead>): ReactElement {
   const navigation = useNavigation();
   return (
     <ListRow
-      icon="document-text"
-      tone="warning"
+      icon="reader"
+      tone="info"
       title={item.title}
       subtitle={joinDetails(formatDay(item.postedAt, 'withYear'), item.referenceNumber)}
       onPress={() => navigation.navigate('NoticeDetail', { id: item.id })}

@@ -2,6 +2,7 @@ import type { NavigationProp } from '@react-navigation/native';
 
 import type { IconName } from '../../components/Icon';
 import type { search } from '../../i18n/messages/search';
+import type { Tone } from '../../theme';
 
 type Navigation = Pick<NavigationProp<ReactNavigation.RootParamList>, 'navigate'>;
 
@@ -9,6 +10,7 @@ type Navigation = Pick<NavigationProp<ReactNavigation.RootParamList>, 'navigate'
 export type AppScreen = {
   id: keyof (typeof search)['en']['screens'];
   icon: IconName;
+  tone?: Tone;
   openScreen: (navigation: Navigation) => void;
 };
 
@@ -18,20 +20,55 @@ export const APP_SCREENS: AppScreen[] = [
   { id: 'booking', icon: 'time', openScreen: ({ navigate }) => navigate('BookCounter', {}) },
   { id: 'cleaning', icon: 'car', openScreen: ({ navigate }) => navigate('Cleaning') },
   { id: 'containers', icon: 'cube', openScreen: ({ navigate }) => navigate('Containers') },
-  { id: 'guides', icon: 'compass', openScreen: ({ navigate }) => navigate('Situations') },
-  { id: 'sos', icon: 'call', openScreen: ({ navigate }) => navigate('Sos') },
+  {
+    id: 'guides',
+    icon: 'trail-sign',
+    tone: 'info',
+    openScreen: ({ navigate }) => navigate('Situations'),
+  },
+  { id: 'sos', icon: 'call', tone: 'error', openScreen: ({ navigate }) => navigate('Sos') },
   { id: 'officer', icon: 'shield', openScreen: ({ navigate }) => navigate('Officer') },
-  { id: 'departments', icon: 'business', openScreen: ({ navigate }) => navigate('Departments') },
-  { id: 'notices', icon: 'document-text', openScreen: ({ navigate }) => navigate('Notices') },
+  {
+    id: 'departments',
+    icon: 'business',
+    tone: 'info',
+    openScreen: ({ navigate }) => navigate('Departments'),
+  },
+  {
+    id: 'notices',
+    icon: 'reader',
+    tone: 'info',
+    openScreen: ({ navigate }) => navigate('Notices'),
+  },
   { id: 'news', icon: 'newspaper', openScreen: ({ navigate }) => navigate('NewsList') },
-  { id: 'magazine', icon: 'book', openScreen: ({ navigate }) => navigate('Magazine') },
+  {
+    id: 'magazine',
+    icon: 'book',
+    tone: 'tertiary',
+    openScreen: ({ navigate }) => navigate('Magazine'),
+  },
   { id: 'weather', icon: 'partly-sunny', openScreen: ({ navigate }) => navigate('Forecast') },
-  { id: 'diary', icon: 'bookmark', openScreen: ({ navigate }) => navigate('Diary') },
-  { id: 'myReports', icon: 'list', openScreen: ({ navigate }) => navigate('MyReports') },
-  { id: 'appointments', icon: 'ticket', openScreen: ({ navigate }) => navigate('Appointments') },
-  { id: 'sharePlace', icon: 'star', openScreen: ({ navigate }) => navigate('SharePlace') },
-  { id: 'myPlaces', icon: 'location', openScreen: ({ navigate }) => navigate('MyPlaces') },
-  { id: 'suggestion', icon: 'bulb', openScreen: ({ navigate }) => navigate('Suggestion') },
+  { id: 'diary', icon: 'book', tone: 'tertiary', openScreen: ({ navigate }) => navigate('Diary') },
+  { id: 'myReports', icon: 'construct', openScreen: ({ navigate }) => navigate('MyReports') },
+  { id: 'appointments', icon: 'time', openScreen: ({ navigate }) => navigate('Appointments') },
+  {
+    id: 'sharePlace',
+    icon: 'star',
+    tone: 'tertiary',
+    openScreen: ({ navigate }) => navigate('SharePlace'),
+  },
+  {
+    id: 'myPlaces',
+    icon: 'star',
+    tone: 'tertiary',
+    openScreen: ({ navigate }) => navigate('MyPlaces'),
+  },
+  {
+    id: 'suggestion',
+    icon: 'bulb',
+    tone: 'tertiary',
+    openScreen: ({ navigate }) => navigate('Suggestion'),
+  },
   {
     id: 'notifications',
     icon: 'notifications',

@@ -38,7 +38,7 @@ function ServiceCard({
     >
       <Icon name={icon} size={28} color={isPrimary ? 'onPrimary' : 'primary'} />
       <View>
-        <AppText variant="button" color={isPrimary ? 'onPrimary' : 'foreground'}>
+        <AppText variant="rowTitle" color={isPrimary ? 'onPrimary' : 'foreground'}>
           {title}
         </AppText>
         <AppText variant="secondary" color={isPrimary ? 'onPrimary' : 'foregroundMuted'}>

@@ -71,9 +71,7 @@ export function SharePlaceScreen(): ReactElement {
       }
     >
       <OfflineFormBanner />
-      <AppText variant="secondary" color="foregroundMuted">
-        {t('sharedPlaces.intro')}
-      </AppText>
+      <AppText color="foregroundMuted">{t('sharedPlaces.intro')}</AppText>
       <FormTextField
         control={form.control}
         name="name"

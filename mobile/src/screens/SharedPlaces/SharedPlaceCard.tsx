@@ -84,7 +84,7 @@ export function SharedPlaceCard({ place, now }: SharedPlaceCardProps): ReactElem
         ) : null}
       </View>
       <View style={styles.footer}>
-        <View aria-hidden>
+        <View aria-hidden style={styles.status}>
           <Badge title={status} {...STATUS_APPEARANCES[place.status]} />
         </View>
         <TextButton
@@ -100,6 +100,7 @@ export function SharedPlaceCard({ place, now }: SharedPlaceCardProps): ReactElem
 
 const useStyles = createStyles(({ colors, outline, isLargeText }) => ({
   card: { gap: SPACING.xs, padding: SPACING.lg, paddingBottom: SPACING.sm },
+  status: { maxWidth: '100%', paddingVertical: SPACING.sm },
   deleting: { opacity: 0.5 },
   content: { gap: SPACING.md },
   summary: { flexDirection: isLargeText ? 'column' : 'row', gap: SPACING.md },

@@ -26,6 +26,7 @@ export function DocumentChecklist({ situation }: { situation: LifeSituationRead 
             <ListRow
               key={index}
               role="checkbox"
+              isAlwaysInline
               aria-checked={isChecked}
               title={name}
               leading={

@@ -69,7 +69,7 @@ export function SituationDetailScreen({ route }: StaticScreenProps<{ id: string 
         counter && (
           <Button
             title={t('situations.book')}
-            icon="calendar-outline"
+
             onPress={() =>
               navigation.navigate('BookCounter', { departmentId: counter.departmentId })
             }

@@ -4,10 +4,11 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { createStyles, RADIUS, SPACING } from '../../theme';
+import { createStyles, RADIUS, SPACING, useTheme } from '../../theme';
 
 export function StepList({ steps }: { steps: string[] }): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const styles = useStyles();
 
   return (
@@ -23,7 +24,7 @@ export function StepList({ steps }: { steps: string[] }): ReactElement {
                   {index + 1}
                 </AppText>
               </View>
-              {!isLast && <View style={styles.line} />}
+              {!isLast && !isLargeText && <View style={styles.line} />}
             </View>
             <AppText style={[styles.text, !isLast && styles.spacedText]}>{text}</AppText>
           </View>
@@ -33,12 +34,12 @@ export function StepList({ steps }: { steps: string[] }): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ colors, typography }) => {
+const useStyles = createStyles(({ colors, typography, isLargeText }) => {
   const markerSize = (typography.control.lineHeight ?? 0) + SPACING.sm;
   return {
     card: { gap: 0 },
-    step: { flexDirection: 'row', gap: SPACING.md },
-    rail: { alignItems: 'center' },
+    step: isLargeText ? { gap: SPACING.xs } : { flexDirection: 'row', gap: SPACING.md },
+    rail: { alignItems: isLargeText ? 'flex-start' : 'center' },
     marker: {
       minWidth: markerSize,
       height: markerSize,
@@ -48,7 +49,7 @@ const useStyles = createStyles(({ colors, typography }) => {
       backgroundColor: colors.primary,
     },
     line: { flex: 1, width: 2, marginVertical: SPACING.xs, backgroundColor: colors.divider },
-    text: { flex: 1, paddingTop: 2 },
+    text: isLargeText ? {} : { flex: 1, paddingTop: 2 },
     spacedText: { paddingBottom: SPACING.xl },
   };
 });

@@ -21,6 +21,7 @@ function ContactCard({ contact, tone }: ContactCardProps): ReactElement {
   const { isLargeText, isHighContrast } = useTheme();
   const styles = useStyles();
   const name = contact.name[getLanguage()];
+  const nameText = <AppText color="foregroundMuted">{name}</AppText>;
 
   return (
     <TouchableCard
@@ -28,16 +29,23 @@ function ContactCard({ contact, tone }: ContactCardProps): ReactElement {
       onPress={() => callPhoneNumber(contact.phone)}
       style={styles.card}
     >
-      {!isLargeText && <IconTile icon={contact.icon as IconName} tone={tone} />}
-      <View style={styles.texts}>
-        <AppText variant="title" color={isHighContrast ? 'primary' : 'foreground'}>
-          {contact.phone}
-        </AppText>
-        <AppText color="foregroundMuted">{name}</AppText>
+      <View style={styles.row}>
+        {!isLargeText && <IconTile icon={contact.icon as IconName} tone={tone} />}
+        <View style={styles.texts}>
+          <AppText
+            variant={isLargeText ? 'rowTitle' : 'title'}
+            color={isHighContrast ? 'primary' : 'foreground'}
+            style={styles.phone}
+          >
+            {contact.phone}
+          </AppText>
+          {!isLargeText && nameText}
+        </View>
+        <View style={styles.callButton}>
+          <Icon name="call" size={22} color="onPrimary" />
+        </View>
       </View>
-      <View style={styles.callButton}>
-        <Icon name="call" size={22} color="onPrimary" />
-      </View>
+      {isLargeText && nameText}
     </TouchableCard>
   );
 }
@@ -58,14 +66,10 @@ export function SosScreen(): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ colors, isLargeText }) => ({
-  card: {
-    flexDirection: 'row',
-    alignItems: isLargeText ? 'flex-start' : 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
+const useStyles = createStyles(({ colors, typography }) => ({
+  card: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  phone: { fontFamily: typography.title.fontFamily },
   texts: { flex: 1 },
   callButton: {
     width: 48,

@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createStyles, RADIUS } from '../../theme';
+import { createStyles, RADIUS } from '../theme';
 
 /** `progress` is from 0 to 1. */
-export function DownloadProgress({ progress }: { progress: number }): ReactElement {
-  const { t } = useTranslation();
+export function ProgressBar({
+  label,
+  progress,
+}: {
+  label: string;
+  progress: number;
+}): ReactElement {
   const styles = useStyles();
   const percent = Math.round(progress * 100);
 
@@ -14,7 +18,7 @@ export function DownloadProgress({ progress }: { progress: number }): ReactEleme
     <View
       accessible
       role="progressbar"
-      aria-label={t('documents.downloading')}
+      aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
