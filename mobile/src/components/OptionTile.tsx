@@ -69,6 +69,7 @@ const useStyles = createStyles(({ colors, outline, isLargeText }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: {
     flexGrow: 1,
+    flexShrink: 1,
     flexBasis: isLargeText ? '100%' : '30%',
     flexDirection: isLargeText ? 'row' : 'column',
     alignItems: 'center',

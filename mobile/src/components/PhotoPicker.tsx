@@ -5,28 +5,14 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { getPlatformAdapters } from '../platform';
 import { createStyles, RADIUS, SPACING, useTheme } from '../theme';
-import { AppText } from './AppText';
 import { Banner } from './Banner';
 import { openAppSettings } from './deviceActions';
 import { useAnnouncement } from './hooks/accessibility';
 import { type PhotoSelectionProps, usePhotoSelection } from './hooks/usePhotoSelection';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
+import { OptionTile } from './OptionTile';
+import { FieldLabel } from './TextField';
 import { Touchable } from './Touchable';
-
-type SourceTileProps = { icon: IconName; title: string; label?: string; onPress: () => void };
-
-function SourceTile({ icon, title, label = title, onPress }: SourceTileProps): ReactElement {
-  const styles = useStyles();
-
-  return (
-    <Touchable label={label} onPress={onPress} style={[styles.tile, styles.sourceTile]}>
-      <Icon name={icon} size={24} color="foregroundMuted" />
-      <AppText variant="control" color="foregroundMuted" isCentered>
-        {title}
-      </AppText>
-    </Touchable>
-  );
-}
 
 /** The chosen photos, followed by the camera and the gallery while there is room for more. */
 export function PhotoPicker(props: PhotoSelectionProps): ReactElement {
@@ -38,13 +24,15 @@ export function PhotoPicker(props: PhotoSelectionProps): ReactElement {
   useAnnouncement(isCameraDenied ? t('photos.cameraDenied') : undefined);
 
   return (
-    <>
+    <View style={styles.picker}>
+      <FieldLabel title={t('photos.label', { count: maxCount })} />
       <View style={styles.tiles}>
         {photoPaths.map((path, index) => (
           <View key={path} style={[styles.tile, styles.photoTile, maxCount === 1 && styles.tall]}>
             <Image
               source={getPlatformAdapters().files.getFileUri(path)}
-              alt={t('photos.photo', { number: index + 1 })}
+              accessible
+              accessibilityLabel={t('photos.photo', { number: index + 1 })}
               style={StyleSheet.absoluteFill}
             />
             <Touchable
@@ -60,14 +48,24 @@ export function PhotoPicker(props: PhotoSelectionProps): ReactElement {
           </View>
         ))}
         {isBusy && (
-          <View style={[styles.tile, styles.sourceTile]}>
-            <ActivityIndicator aria-label={t('photos.preparing')} color={colors.primary} />
+          <View style={[styles.tile, styles.photoTile, styles.busyTile]}>
+            <ActivityIndicator
+              accessible
+              accessibilityLabel={t('photos.preparing')}
+              color={colors.primary}
+            />
           </View>
         )}
         {!isBusy && photoPaths.length < maxCount && (
           <>
-            <SourceTile icon="camera-outline" title={t('photos.take')} onPress={takePhoto} />
-            <SourceTile
+            <OptionTile
+              variant="placeholder"
+              icon="camera-outline"
+              title={t('photos.take')}
+              onPress={takePhoto}
+            />
+            <OptionTile
+              variant="placeholder"
               icon="images-outline"
               title={t('photos.gallery')}
               label={t('photos.choose')}
@@ -84,26 +82,23 @@ export function PhotoPicker(props: PhotoSelectionProps): ReactElement {
           onPress={openAppSettings}
         />
       )}
-    </>
+    </View>
   );
 }
 
 const useStyles = createStyles(({ colors, outline, isLargeText }) => ({
-  tiles: { flexDirection: isLargeText ? 'column' : 'row', gap: SPACING.sm },
-  tile: { flex: isLargeText ? undefined : 1, minHeight: 80, borderRadius: RADIUS.field },
+  picker: { gap: SPACING.sm },
+  tiles: { flexDirection: 'row', gap: SPACING.sm, flexWrap: isLargeText ? 'wrap' : 'nowrap' },
+  tile: {
+    flexGrow: 1,
+    flexBasis: isLargeText ? '100%' : '30%',
+    flexShrink: 1,
+    minHeight: 80,
+    borderRadius: RADIUS.field,
+  },
   tall: { minHeight: 160 },
   photoTile: { overflow: 'hidden', backgroundColor: colors.cardInset, ...outline },
-  sourceTile: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    paddingHorizontal: SPACING.xs,
-    paddingVertical: SPACING.sm,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: colors.foregroundMuted,
-    ...outline,
-  },
+  busyTile: { justifyContent: 'center' },
   removeTarget: { alignSelf: 'flex-end', alignItems: 'center', justifyContent: 'center' },
   removeCircle: { padding: SPACING.xs, borderRadius: RADIUS.full, backgroundColor: colors.card },
 }));

@@ -4,6 +4,7 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { createStyles, RADIUS, SPACING, type Tone, TONES, useTheme } from '../theme';
 import { AppText } from './AppText';
+import { useAnnouncement } from './hooks/accessibility';
 import { Icon, type IconName } from './Icon';
 import { ScreenTitle } from './ScreenTitle';
 
@@ -14,6 +15,7 @@ export function ResultHeader({ icon, tone, title, message }: ResultHeaderProps):
   const { colors, isLargeText } = useTheme();
   const styles = useStyles();
   const { content, container } = TONES[tone];
+  useAnnouncement(`${title}. ${message}`);
 
   return (
     <View style={styles.header}>

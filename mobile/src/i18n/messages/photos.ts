@@ -2,6 +2,8 @@ import { defineMessages } from '../defineMessages';
 
 export const photos = defineMessages({
   en: {
+    label_one: 'Photo (optional)',
+    label_other: 'Photos (optional)',
     take: 'Take photo',
     gallery: 'Gallery',
     choose: 'Choose from the gallery',
@@ -14,6 +16,9 @@ export const photos = defineMessages({
     cameraDenied: 'The camera is turned off for Tilia. You can still choose from the gallery.',
   },
   cs: {
+    label_one: 'Fotka (nepovinná)',
+    label_few: 'Fotky (nepovinné)',
+    label_other: 'Fotky (nepovinné)',
     take: 'Vyfotit',
     gallery: 'Galerie',
     choose: 'Vybrat z galerie',

@@ -12,6 +12,7 @@ import { isOpenStatus } from '../../api/reportQueries';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { GroupedList, type ListSection } from '../../components/GroupedList';
+import { WithListHeader } from '../../components/ListHeader';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryFallback } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
@@ -73,23 +74,25 @@ export function MyReportsScreen(): ReactElement {
       }
     >
       {/* No QueryBoundary: the device's own drafts and queue are listed without the server. */}
-      <GroupedList
-        sections={sections}
-        getKey={getReportKey}
-        renderRow={renderRow}
-        onRefresh={refreshList}
-        header={<OfflineBanner query={ownQuery} />}
-        footer={!ownQuery.data && <QueryFallback query={ownQuery} />}
-        emptyState={
-          ownQuery.data && (
-            <EmptyState
-              artwork={{ icon: 'construct', palette: 'green' }}
-              title={t('reports.list.emptyTitle')}
-              message={t('reports.list.emptyMessage')}
-            />
-          )
-        }
-      />
+      <WithListHeader header={<OfflineBanner query={ownQuery} />}>
+        <GroupedList
+          sections={sections}
+          getKey={getReportKey}
+          renderRow={renderRow}
+          onRefresh={refreshList}
+
+          footer={!ownQuery.data && <QueryFallback query={ownQuery} />}
+          emptyState={
+            ownQuery.data && (
+              <EmptyState
+                artwork={{ icon: 'construct', palette: 'green' }}
+                title={t('reports.list.emptyTitle')}
+                message={t('reports.list.emptyMessage')}
+              />
+            )
+          }
+        />
+      </WithListHeader>
     </Screen>
   );
 }

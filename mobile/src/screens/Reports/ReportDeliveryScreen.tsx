@@ -1,7 +1,6 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button, TextButton } from '../../components/Button';
@@ -9,6 +8,8 @@ import { Card, ListGroup } from '../../components/Card';
 import { confirmAction } from '../../components/Dialog';
 import { playSuccessHaptic } from '../../components/haptics';
 import { useNow } from '../../components/hooks/useNow';
+import { ProgressBar } from '../../components/ProgressBar';
+import { ResultHeader } from '../../components/ResultHeader';
 import { Screen } from '../../components/Screen';
 import {
   deleteLocalReport,
@@ -17,16 +18,16 @@ import {
 } from '../../storage/localReportStore';
 import { requestNotificationPermission } from '../../sync/notificationPermission';
 import { flushReportQueue, useUploadStore } from '../../sync/reportQueue';
-import { createStyles, RADIUS } from '../../theme';
+import { useTheme } from '../../theme';
 import { formatDateTime } from '../../utils/dateFormat';
 import { joinSpokenParts, spellCharacters } from '../../utils/text';
 import { STATUS_APPEARANCES } from './appearance';
-import { DeliveryHeader } from './DeliveryHeader';
 import { LocalReportRow } from './ReportRows';
 
 function SentReport({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isLargeText } = useTheme();
   const idLabel = t('reports.delivery.reportId');
   useEffect(() => {
     playSuccessHaptic();
@@ -35,18 +36,16 @@ function SentReport({ id }: { id: string }): ReactElement {
 
   return (
     <Screen
-      footer={
-        <>
-          <Button
-            title={t('reports.delivery.viewProgress')}
-            variant="secondary"
-            onPress={() => navigation.dispatch(StackActions.replace('ReportDetail', { id }))}
-          />
-          <Button title={t('common.done')} onPress={navigation.goBack} />
-        </>
+      secondaryAction={
+        <Button
+          title={t('reports.delivery.viewProgress')}
+          variant="secondary"
+          onPress={() => navigation.dispatch(StackActions.replace('ReportDetail', { id }))}
+        />
       }
+      footer={<Button title={t('common.done')} onPress={navigation.goBack} />}
     >
-      <DeliveryHeader
+      <ResultHeader
         icon="checkmark"
         tone="primary"
         title={t('reports.delivery.sentTitle')}
@@ -56,31 +55,11 @@ function SentReport({ id }: { id: string }): ReactElement {
         <AppText variant="secondary" color="foregroundMuted" isCentered>
           {idLabel}
         </AppText>
-        <AppText variant="display" isCentered selectable>
+        <AppText variant={isLargeText ? 'title' : 'display'} isCentered selectable>
           {id}
         </AppText>
       </Card>
     </Screen>
-  );
-}
-
-function UploadProgress({ progress }: { progress: number }): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const percent = Math.round(progress * 100);
-
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('reports.delivery.progress')}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.track}
-    >
-      <View style={[styles.bar, { width: `${percent}%` }]} />
-    </View>
   );
 }
 
@@ -110,26 +89,26 @@ function QueuedReport({ report }: { report: LocalReport }): ReactElement {
 
   return (
     <Screen
-      footer={
-        <>
-          {!isPostponed && (
-            <Button
-              title={t('reports.delivery.sendNow')}
-              variant="secondary"
-              isBusy={status === 'sending'}
-              onPress={flushReportQueue}
-            />
-          )}
-          <Button title={t('common.done')} onPress={navigation.goBack} />
-        </>
+      secondaryAction={
+        !isPostponed && (
+          <Button
+            title={t('reports.delivery.sendNow')}
+            variant="secondary"
+            isBusy={status === 'sending'}
+            onPress={flushReportQueue}
+          />
+        )
       }
+      footer={<Button title={t('common.done')} onPress={navigation.goBack} />}
     >
-      <DeliveryHeader
+      <ResultHeader
         {...STATUS_APPEARANCES[status]}
         title={t(`reports.delivery.${status}Title`)}
         message={serverMessage ?? t(`reports.delivery.${status}Message`)}
       />
-      {progress !== undefined && <UploadProgress progress={progress} />}
+      {progress !== undefined && (
+        <ProgressBar label={t('reports.delivery.progress')} progress={progress} />
+      )}
       <ListGroup>
         <LocalReportRow report={report} />
       </ListGroup>
@@ -157,14 +136,12 @@ function RefusedReport({ report }: { report: LocalReport }): ReactElement {
 
   return (
     <Screen
-      footer={
-        <>
-          <Button title={t('common.close')} variant="secondary" onPress={navigation.goBack} />
-          <Button title={t('reports.delivery.edit')} onPress={editReport} />
-        </>
+      secondaryAction={
+        <Button title={t('common.close')} variant="secondary" onPress={navigation.goBack} />
       }
+      footer={<Button title={t('reports.delivery.edit')} onPress={editReport} />}
     >
-      <DeliveryHeader
+      <ResultHeader
         {...STATUS_APPEARANCES.refused}
         title={t('reports.delivery.refusedTitle')}
         message={report.serverMessage ?? ''}
@@ -193,8 +170,3 @@ export function ReportDeliveryScreen({
   // The report has just been deleted, and the screen is closing.
   return <Screen title={t('reports.list.title')}>{null}</Screen>;
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  track: { height: 8, borderRadius: RADIUS.full, backgroundColor: colors.divider },
-  bar: { height: 8, minWidth: 8, borderRadius: RADIUS.full, backgroundColor: colors.primary },
-}));

@@ -15,7 +15,7 @@ import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
+import { IconLine } from '../../components/IconLine';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { NotFoundState, QueryFallback } from '../../components/QueryBoundary';
 import { Screen } from '../../components/Screen';
@@ -52,15 +52,14 @@ function ReportSummary({ report, ownReport }: ReportSummaryProps): ReactElement 
         <AppText color={ownReport ? 'foreground' : 'foregroundMuted'}>
           {ownReport?.description ?? t('reports.detail.followerNote')}
         </AppText>
-        <View style={styles.location}>
-          <Icon name="location-outline" size={18} color="foregroundMuted" />
+        <IconLine icon="location-outline">
           <AppText variant="secondary" color="foregroundMuted">
             {joinDetails(
               describeLocation(report),
               followerCount > 0 && t('reports.detail.followers', { count: followerCount }),
             )}
           </AppText>
-        </View>
+        </IconLine>
       </View>
     </Card>
   );
@@ -146,5 +145,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
-  location: { flexDirection: 'row', gap: SPACING.sm },
 });

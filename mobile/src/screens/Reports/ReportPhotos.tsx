@@ -54,7 +54,8 @@ export function ReportPhotos(props: ReportPhotosProps): ReactElement {
       >
         <Image
           source={photoUrls[openIndex]}
-          alt={openTitle}
+          accessible
+          accessibilityLabel={openTitle}
           contentFit="contain"
           style={[styles.fill, styles.fullPhoto]}
         />

@@ -25,4 +25,4 @@ export function ScrollTarget({ ref, onFocus, children }: ScrollTargetProps): Rea
   );
 }
 
-const styles = StyleSheet.create({ target: { gap: SPACING.xs } });
+const styles = StyleSheet.create({ target: { gap: SPACING.sm } });
