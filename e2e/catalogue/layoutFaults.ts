@@ -32,15 +32,13 @@ export function findLayoutFaults(): string[] {
   }
 
   function checkClipping(element: HTMLElement, text: string, bounds: DOMRect): void {
-    // `numberOfLines` above 1 marks an excerpt, whose full text is on the next screen.
-    if (getComputedStyle(element).webkitLineClamp !== 'none') return;
     let scrollsX = false;
     let scrollsY = false;
     for (let parent: HTMLElement | null = element; parent; parent = parent.parentElement) {
       const { overflowX, overflowY } = getComputedStyle(parent);
       scrollsX ||= isScrollable(overflowX);
       scrollsY ||= isScrollable(overflowY);
-      if (overflowX === 'visible' || parent.matches('[data-testid=schematic-map] ~ *')) continue;
+      if (overflowX === 'visible') continue;
       const { left, right, top, bottom } = parent.getBoundingClientRect();
       const overflowsX = bounds.left < left - TOLERANCE || bounds.right > right + TOLERANCE;
       // A font's bounding box is taller than its line, so this tests the box's middle half.
@@ -56,14 +54,18 @@ export function findLayoutFaults(): string[] {
   }
 
   function checkText(element: HTMLElement, node: Text): void {
+    // `numberOfLines` above 1 marks an excerpt, whose full text is on the next screen.
+    if (getComputedStyle(element).webkitLineClamp !== 'none') return;
     const range = new Range();
-    range.selectNodeContents(node);
-    checkClipping(element, node.data.slice(0, 40), range.getBoundingClientRect());
+    // Word by word, because a space at the end of a line may overflow.
     for (const { 0: word, index } of node.data.matchAll(/\S+/g)) {
-      if (word.length > MAX_UNBROKEN_WORD_LENGTH || !/^\p{L}+[,.?:]?$/u.test(word)) continue;
       range.setStart(node, index);
       range.setEnd(node, index + word.length);
-      if (range.getClientRects().length > 1) faults.push(`word "${word}" is split across lines`);
+      checkClipping(element, node.data.slice(0, 40), range.getBoundingClientRect());
+      const mustFitLine = word.length <= MAX_UNBROKEN_WORD_LENGTH && /^\p{L}+[,.?:]?$/u.test(word);
+      if (mustFitLine && range.getClientRects().length > 1) {
+        faults.push(`word "${word}" is split across lines`);
+      }
     }
   }
 

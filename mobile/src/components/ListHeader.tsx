@@ -35,7 +35,11 @@ export function ListReplacement({ children }: { children: ReactNode }): ReactEle
   if (!scrollingHeader) return <>{children}</>;
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+    >
       {scrollingHeader}
       {children}
     </ScrollView>
@@ -43,5 +47,11 @@ export function ListReplacement({ children }: { children: ReactNode }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.md, paddingBottom: SPACING.xl },
+  scrollView: { marginHorizontal: -SPACING.lg },
+  content: {
+    flexGrow: 1,
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.xl,
+  },
 });
