@@ -36,6 +36,8 @@ export const test = baseTest.extend<{ visitEntries: VisitEntries }>({
   visitEntries: async ({ server, runServerCommand, openPreview }, use) => {
     await use(async (variant, entries, inspectEntry) => {
       const app = new AppDriver(await openPreview(variant), variant);
+      const session = await app.page.context().newCDPSession(app.page);
+      await session.send('Emulation.setSafeAreaInsetsOverride', { insets: variant.insets });
       app.page.on('pageerror', (error) => baseTest.expect.soft(error).toBeUndefined());
 
       async function visitGroup(serverState: string, demo: DemoRecords): Promise<void> {

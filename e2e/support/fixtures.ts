@@ -14,6 +14,7 @@ export type PreviewOptions = {
   /** Fields of the app's settings store. */
   settings?: Record<string, unknown>;
   viewport?: { width: number; height: number };
+  deviceScaleFactor?: number;
 };
 
 type TestFixtures = {
@@ -54,25 +55,33 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
 
   openPreview: async ({ browser, server, previewUrl }, use) => {
     const contexts: BrowserContext[] = [];
-    await use(async ({ path = '', settings, viewport = { width: 390, height: 844 } } = {}) => {
-      const state = { installId: DEMO_INSTALL_ID, hasCompletedWelcome: true, ...settings };
-      const localStorage = [
-        { name: 'preview:apiUrl', value: server.apiUrl },
-        { name: 'store:settings', value: JSON.stringify({ version: 1, state }) },
-      ];
-      const context = await browser.newContext({
-        viewport,
-        reducedMotion: 'reduce',
-        storageState: {
-          cookies: [],
-          origins: [{ origin: new URL(previewUrl).origin, localStorage }],
-        },
-      });
-      contexts.push(context);
-      const page = await context.newPage();
-      await page.goto(previewUrl + path);
-      return page;
-    });
+    await use(
+      async ({
+        path = '',
+        settings,
+        viewport = { width: 390, height: 844 },
+        deviceScaleFactor,
+      } = {}) => {
+        const state = { installId: DEMO_INSTALL_ID, hasCompletedWelcome: true, ...settings };
+        const localStorage = [
+          { name: 'preview:apiUrl', value: server.apiUrl },
+          { name: 'store:settings', value: JSON.stringify({ version: 1, state }) },
+        ];
+        const context = await browser.newContext({
+          viewport,
+          deviceScaleFactor,
+          reducedMotion: 'reduce',
+          storageState: {
+            cookies: [],
+            origins: [{ origin: new URL(previewUrl).origin, localStorage }],
+          },
+        });
+        contexts.push(context);
+        const page = await context.newPage();
+        await page.goto(previewUrl + path);
+        return page;
+      },
+    );
     await Promise.all(contexts.map((context) => context.close()));
   },
 });

@@ -8,8 +8,8 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-// A longer action would squeeze the message, so it stands under it.
-const MAX_INLINE_ACTION_LENGTH = 9;
+// Beside a longer action or message, the text would be squeezed, so the action stands under it.
+const MAX_INLINE_LENGTHS = { action: 9, message: 50 };
 
 type BannerProps = {
   icon: IconName;
@@ -36,7 +36,11 @@ export function Banner({
   const style = [styles.banner, { backgroundColor: colors[container] }];
   const label = joinSpokenParts(title, message, actionTitle);
 
-  const isActionInline = !isLargeText && (actionTitle?.length ?? 0) <= MAX_INLINE_ACTION_LENGTH;
+  const isActionInline =
+    !isLargeText &&
+    (actionTitle === undefined ||
+      (actionTitle.length <= MAX_INLINE_LENGTHS.action &&
+        (message ?? '').length <= MAX_INLINE_LENGTHS.message));
   const action = actionTitle && <ActionText title={actionTitle} color={color} />;
 
   const content = (

@@ -4,8 +4,11 @@ import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
 import { createStyles, RADIUS, SPACING } from '../theme';
 import { AppText } from './AppText';
 import { playSelectionHaptic } from './haptics';
+import { useColumnCount } from './hooks/useColumnCount';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+
+const MIN_GRID_CHIP_WIDTH = 74;
 
 type ChipProps = {
   title: string;
@@ -85,6 +88,8 @@ export function ChipGroup<Value>({
   isGrid,
 }: ChipGroupProps<Value>): ReactElement {
   const styles = useStyles();
+  const columnCount = Math.min(Math.max(useColumnCount(MIN_GRID_CHIP_WIDTH), 2), 4);
+  const cellStyle = [styles.cell, { width: `${100 / columnCount}%` as const }];
   const chips = options.map((option) => {
     const chip = (
       <Chip
@@ -97,7 +102,7 @@ export function ChipGroup<Value>({
       />
     );
     return isGrid ? (
-      <View key={String(option.value)} style={styles.cell}>
+      <View key={String(option.value)} style={cellStyle}>
         {chip}
       </View>
     ) : (
@@ -112,7 +117,7 @@ export function ChipGroup<Value>({
   );
 }
 
-const useStyles = createStyles(({ colors, outline, textScale }) => ({
+const useStyles = createStyles(({ colors, outline }) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -127,7 +132,7 @@ const useStyles = createStyles(({ colors, outline, textScale }) => ({
   selectedChip: { backgroundColor: colors.primary },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
-  cell: { width: `${100 / Math.max(2, Math.floor(4 / textScale))}%`, padding: SPACING.xs },
+  cell: { padding: SPACING.xs },
   gridChip: { paddingHorizontal: 0, gap: 2 },
   rowContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 }));

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, MIN_TARGET_SIZE, RADIUS, SPACING, useTheme } from '../theme';
@@ -10,6 +10,7 @@ import { useContentBottomPadding } from './Screen';
 import { ScreenFooter } from './ScreenFooter';
 
 const COVER_HEIGHT = 236;
+const MAX_COVER_HEIGHT_RATIO = 0.28;
 const COMPACT_COVER_HEIGHT = 140;
 
 type CoverScreenProps = {
@@ -25,10 +26,13 @@ export function CoverScreen({ cover, actions, footer, children }: CoverScreenPro
   const { isLargeText } = useTheme();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
   const isFocused = useIsFocused();
   const bottomPadding = useContentBottomPadding();
   const [isCoverVisible, setIsCoverVisible] = useState(true);
-  const coverHeight = isLargeText ? COMPACT_COVER_HEIGHT : COVER_HEIGHT;
+  const coverHeight = isLargeText
+    ? COMPACT_COVER_HEIGHT
+    : Math.min(COVER_HEIGHT, Math.round(windowHeight * MAX_COVER_HEIGHT_RATIO));
   const coverScrollLimit = coverHeight - RADIUS.sheet - MIN_TARGET_SIZE - SPACING.lg;
 
   return (

@@ -49,7 +49,7 @@ export function DialogHost(): ReactElement | null {
     >
       <SafeAreaView style={styles.scrim}>
         <View onAccessibilityEscape={() => closeDialog(false)} style={styles.dialog}>
-          <ScrollView contentContainerStyle={styles.content}>
+          <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
             <AppText role="heading" variant="heading">
               {dialog.title}
             </AppText>
@@ -77,7 +77,7 @@ export function DialogHost(): ReactElement | null {
   );
 }
 
-const useStyles = createStyles(({ colors, outline, scrimColor }) => ({
+const useStyles = createStyles(({ colors, outline, scrimColor, isLargeText }) => ({
   scrim: { flex: 1, justifyContent: 'center', padding: SPACING.lg, backgroundColor: scrimColor },
   dialog: {
     flexShrink: 1,
@@ -87,5 +87,12 @@ const useStyles = createStyles(({ colors, outline, scrimColor }) => ({
     ...outline,
   },
   content: { gap: SPACING.sm, padding: SPACING.lg + SPACING.xs, paddingBottom: SPACING.xs },
-  buttons: { gap: SPACING.sm, padding: SPACING.lg + SPACING.xs, paddingTop: SPACING.md },
+  buttons: {
+    gap: SPACING.sm,
+    padding: SPACING.lg + SPACING.xs,
+    paddingTop: SPACING.md,
+    // In large text the message scrolls under the buttons.
+    borderTopWidth: isLargeText ? 1 : 0,
+    borderTopColor: colors.divider,
+  },
 }));

@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
   },
   spaciousState: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xxl + SPACING.lg },
   artwork: { width: 132, height: 132, marginBottom: SPACING.md, borderRadius: RADIUS.full },
-  action: { marginTop: SPACING.md, minWidth: 180, maxWidth: '100%' },
+  action: { marginTop: SPACING.md, minWidth: 180, maxWidth: '100%', paddingHorizontal: SPACING.xl },
 });

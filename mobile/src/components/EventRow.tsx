@@ -18,7 +18,7 @@ import {
   formatEventStart,
   getEventDays,
 } from '../utils/eventTime';
-import { joinDetails, joinSpokenParts } from '../utils/text';
+import { joinDetails, joinLines, joinSpokenParts } from '../utils/text';
 
 type EventRowProps = { event: EventRead; now: Date; isFeatured?: boolean };
 
@@ -58,11 +58,11 @@ export const EventRow = memo(function EventRow({
           imageUrl={event.imageUrl}
           style={styles.cover}
         />
+        <View style={styles.badge}>
+          <EventBadge event={event} />
+        </View>
         <View style={styles.texts}>
-          <View style={styles.titleRow}>
-            <AppText variant="rowTitle">{event.title}</AppText>
-            <EventBadge event={event} />
-          </View>
+          <AppText variant="rowTitle">{event.title}</AppText>
           <AppText variant="secondary" color="foregroundMuted">
             {joinDetails(formatEventStart(event, now), event.venueName)}
           </AppText>
@@ -74,7 +74,7 @@ export const EventRow = memo(function EventRow({
   return (
     <ListRow
       title={event.title}
-      subtitle={joinDetails(category, formatEventHours(event), event.venueName)}
+      subtitle={joinLines(joinDetails(formatEventHours(event), category), event.venueName)}
       label={label}
       leading={
         <DateTile day={firstDay} caption={firstDay === lastDay ? 'weekdayShort' : 'monthShort'} />
@@ -89,11 +89,5 @@ export const EventRow = memo(function EventRow({
 const styles = StyleSheet.create({
   cover: { height: 150 },
   texts: { gap: 2, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md + 2 },
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.xs,
-  },
+  badge: { position: 'absolute', top: SPACING.md, left: SPACING.md, right: SPACING.md },
 });

@@ -77,7 +77,9 @@ export function Sheet({
               <ListHeaderContext value={undefined}>{children}</ListHeaderContext>
             </View>
           )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? (
+            <View style={[styles.footer, isScrollable && styles.dividedFooter]}>{footer}</View>
+          ) : null}
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
@@ -104,5 +106,6 @@ const useStyles = createStyles(({ colors, outline, scrimColor }) => ({
   },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   fixedContent: { flex: 1, paddingBottom: 0 },
+  dividedFooter: { borderTopWidth: 1, borderTopColor: colors.divider },
   footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.md },
 }));

@@ -3,6 +3,11 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Joins the parts that are present, each on a line of its own. */
+export function joinLines(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join('\n');
+}
+
 /** Joins the parts that are present into an accessible name, with pauses instead of dots. */
 export function joinSpokenParts(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(', ').replaceAll(' · ', ', ');

@@ -32,10 +32,14 @@ export function formatPlaceHours(place: PlaceRead, now: Date): string {
 
 /** Returns "Collection point · Lipová 14 · 120 m". */
 export function formatPlaceSummary(place: PlaceRead, origin: Position): string {
+  return joinDetails(formatPlaceKind(place), formatDistance(getDistanceMeters(origin, place)));
+}
+
+/** Returns the place's type, and its address unless that is also its name. */
+export function formatPlaceKind(place: PlaceRead): string {
   return joinDetails(
     i18next.t(`map.types.${place.type}`),
     place.address !== place.name && place.address,
-    formatDistance(getDistanceMeters(origin, place)),
   );
 }
 

@@ -3,13 +3,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useColumnCount } from '../../components/hooks/useColumnCount';
 import { OptionGrid, OptionTile } from '../../components/OptionTile';
 import { SPACING, useTheme } from '../../theme';
+
+const MIN_SHORTCUT_WIDTH = 72;
 
 export function Shortcuts(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isLargeText } = useTheme();
+  const columnCount = useColumnCount(MIN_SHORTCUT_WIDTH);
   const openWasteMap = (): void =>
     navigation.navigate('Tabs', { screen: 'Map', params: { layer: 'collection_point' } });
 
@@ -29,14 +33,17 @@ export function Shortcuts(): ReactElement {
           title={t(`home.shortcuts.${name}.title`)}
           label={t(`home.shortcuts.${name}.label`)}
           onPress={onPress}
-          style={!isLargeText && styles.shortcut}
+          style={
+            !isLargeText &&
+            (columnCount >= shortcuts.length ? styles.quarterWidth : styles.halfWidth)
+          }
         />
       ))}
     </OptionGrid>
   );
 }
 
-// Sized by their titles, so that all four fit one line at 125 % text.
 const styles = StyleSheet.create({
-  shortcut: { flexBasis: 'auto', minWidth: '22%', paddingVertical: SPACING.md },
+  quarterWidth: { flexBasis: '20%', paddingHorizontal: 0, paddingVertical: SPACING.md },
+  halfWidth: { flexBasis: '40%' },
 });

@@ -21,6 +21,16 @@ export function LayerControls({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const wasteFilterCount = layers.includes('collection_point') ? wasteTypes.length : 0;
 
+  const sheetButtonProps = {
+    icon: 'layers',
+    label:
+      wasteFilterCount > 0
+        ? t('map.layersWithFilters', { filterCount: wasteFilterCount })
+        : t('map.layersTitle'),
+    onPress: () => setIsSheetOpen(true),
+    style: controlStyle,
+  } as const;
+
   return (
     <View style={styles.controls}>
       <ScrollView
@@ -29,18 +39,16 @@ export function LayerControls({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.chips}
       >
-        <IconButton
-          icon="layers"
-          label={
-            wasteFilterCount > 0
-              ? t('map.layersWithFilters', { filterCount: wasteFilterCount })
-              : t('map.layersTitle')
-          }
-          badgeCount={wasteFilterCount}
-          onPress={() => setIsSheetOpen(true)}
-          style={controlStyle}
-        />
-        {/* In large text not even one chip fits; the sheet has the same toggles. */}
+        {/* In large text not even one layer's chip fits; the sheet has the same toggles. */}
+        {isLargeText ? (
+          <Chip
+            title={t('map.layersTitle')}
+            isSelected={wasteFilterCount > 0}
+            {...sheetButtonProps}
+          />
+        ) : (
+          <IconButton badgeCount={wasteFilterCount} {...sheetButtonProps} />
+        )}
         {!isLargeText &&
           PLACE_TYPES.map((layer) => (
             <Chip

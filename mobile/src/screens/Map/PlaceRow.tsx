@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { PlaceRead } from '../../api/generated';
 import { AppText } from '../../components/AppText';
@@ -6,10 +7,12 @@ import { ListRow } from '../../components/ListRow';
 import { PLACE_APPEARANCES } from '../../components/places/placeAppearance';
 import {
   formatPlaceHours,
+  formatPlaceKind,
   formatPlaceSummary,
   formatPlaceWaste,
 } from '../../components/places/placeText';
-import type { Position } from '../../utils/distance';
+import { getDistanceMeters, type Position } from '../../utils/distance';
+import { formatDistance } from '../../utils/positionFormat';
 import { joinSpokenParts } from '../../utils/text';
 
 type PlaceRowProps = { place: PlaceRead; origin: Position; now: Date; onPress: () => void };
@@ -24,7 +27,12 @@ export function PlaceRow({ place, origin, now, onPress }: PlaceRowProps): ReactE
     <ListRow
       testID="place-row"
       title={place.name}
-      subtitle={summary}
+      subtitle={formatPlaceKind(place)}
+      trailing={
+        <AppText variant="control" color="foregroundMuted" style={styles.distance}>
+          {formatDistance(getDistanceMeters(origin, place))}
+        </AppText>
+      }
       label={joinSpokenParts(place.name, hours, summary, waste)}
       onPress={onPress}
       {...PLACE_APPEARANCES[place.type]}
@@ -37,3 +45,5 @@ export function PlaceRow({ place, origin, now, onPress }: PlaceRowProps): ReactE
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({ distance: { flexShrink: 0 } });

@@ -20,7 +20,7 @@ import { useTheme } from '../../theme';
 import { capitalizeText, formatDay } from '../../utils/dateFormat';
 import { type Day, getDistrictDay, shiftDay } from '../../utils/districtTime';
 import { buildSearchIndex, queryIndex } from '../../utils/searchIndex';
-import { joinDetails, joinSpokenParts } from '../../utils/text';
+import { joinDetails, joinLines, joinSpokenParts } from '../../utils/text';
 
 const RECENT_DAY_COUNT = 7;
 const MAX_ROW_TITLE_LENGTH = 140;
@@ -49,7 +49,7 @@ function NoticeRow({ notice, departmentName, today }: NoticeRowProps): ReactElem
   return (
     <ListRow
       title={shortenTitle(notice.title)}
-      subtitle={[departmentName, capitalizeText(period)].filter(Boolean).join('\n')}
+      subtitle={joinLines(departmentName, capitalizeText(period))}
       label={joinSpokenParts(notice.title, departmentName, posting, removal)}
       leading={!isLargeText && <DateTile day={notice.postedAt} caption="monthShort" />}
       onPress={() => navigation.navigate('NoticeDetail', { id: notice.id })}

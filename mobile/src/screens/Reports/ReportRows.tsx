@@ -41,6 +41,7 @@ function ReportRow(props: ReportRowProps): ReactElement {
       title={title}
       label={joinSpokenParts(title, t(`reports.statuses.${status}`), caption, description)}
       onPress={onPress}
+      trailing={false}
       leading={
         !isLargeText && (
           <CoverImage

@@ -13,10 +13,10 @@ import { EVENT_APPEARANCE } from '../../components/eventAppearance';
 import { ListRow } from '../../components/ListRow';
 import { NewsRow } from '../../components/NewsRow';
 import { PLACE_APPEARANCES } from '../../components/places/placeAppearance';
-import { formatPlaceWindow } from '../../components/places/placeText';
+import { formatPlaceKind, formatPlaceWindow } from '../../components/places/placeText';
 import { formatDay } from '../../utils/dateFormat';
 import { formatEventStart } from '../../utils/eventTime';
-import { joinDetails, joinSpokenParts } from '../../utils/text';
+import { joinDetails, joinLines, joinSpokenParts } from '../../utils/text';
 import type { AppScreen } from './appScreens';
 import type { MatchesByKind } from './useSearchResults';
 
@@ -84,18 +84,14 @@ function EventRow({ item, now }: RowProps<EventRead>): ReactElement {
 }
 
 function PlaceRow({ item, now }: RowProps<PlaceRead>): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const summary = joinDetails(
-    t(`map.types.${item.type}`),
-    item.address !== item.name && item.address,
-  );
+  const summary = formatPlaceKind(item);
   const placementWindow = formatPlaceWindow(item, now);
   return (
     <ListRow
       {...PLACE_APPEARANCES[item.type]}
       title={item.name}
-      subtitle={placementWindow ? `${summary}\n${placementWindow}` : summary}
+      subtitle={joinLines(summary, placementWindow)}
       label={joinSpokenParts(item.name, summary, placementWindow)}
       onPress={() => navigation.navigate('PlaceDetail', { id: item.id })}
     />

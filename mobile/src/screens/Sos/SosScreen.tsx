@@ -14,6 +14,8 @@ import { getLanguage } from '../../i18n';
 import { createStyles, RADIUS, SPACING, type Tone, useTheme } from '../../theme';
 import { spellCharacters } from '../../utils/text';
 
+const MAX_SHORT_NUMBER_LENGTH = 4;
+
 type ContactCardProps = { contact: (typeof emergencyContacts)[number]; tone: Tone };
 
 function ContactCard({ contact, tone }: ContactCardProps): ReactElement {
@@ -21,6 +23,7 @@ function ContactCard({ contact, tone }: ContactCardProps): ReactElement {
   const { isLargeText, isHighContrast } = useTheme();
   const styles = useStyles();
   const name = contact.name[getLanguage()];
+  const largeTextVariant = contact.phone.length > MAX_SHORT_NUMBER_LENGTH ? 'rowTitle' : 'display';
   const nameText = <AppText color="foregroundMuted">{name}</AppText>;
 
   return (
@@ -33,7 +36,7 @@ function ContactCard({ contact, tone }: ContactCardProps): ReactElement {
         {!isLargeText && <IconTile icon={contact.icon as IconName} tone={tone} />}
         <View style={styles.texts}>
           <AppText
-            variant={isLargeText ? 'rowTitle' : 'title'}
+            variant={isLargeText ? largeTextVariant : 'title'}
             color={isHighContrast ? 'primary' : 'foreground'}
             style={styles.phone}
           >
