@@ -1,9 +1,11 @@
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tilia.departments.models import Department
 from tilia.departments.schemas import DepartmentWrite
-from tilia.departments.service import create_department, find_department_by_name
+from tilia.departments.service import create_department
 
 OFFICE_DAYS = "Mon, Wed 8:00–12:00, 13:00–18:00\nOther days by arrangement"
 FULL_WEEK = "Mon, Wed 8:00–12:00, 13:00–18:00\nTue, Thu 8:00–12:00, 13:00–15:00\nFri 8:00–12:00"
@@ -98,10 +100,7 @@ DEPARTMENTS = (
 
 
 async def get_department_id(session: AsyncSession, name: str) -> UUID:
-    department = await find_department_by_name(session, name)
-    if department is None:
-        raise LookupError(f"the demo has no department named {name!r}")
-    return department.id
+    return (await session.scalars(select(Department.id).where(Department.name == name))).one()
 
 
 async def seed_departments(session: AsyncSession) -> None:

@@ -11,9 +11,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.demo.facilities import FACILITIES_BY_TYPE
 from dev.demo.streets import PLAN_BY_STREET_NAME, locate_on_street
 from tilia.district.service import get_current_date, get_time_zone
+from tilia.places.bulk_service import insert_places
 from tilia.places.models import PlaceType, WasteType
 from tilia.places.schemas import PlaceWrite
-from tilia.places.service import create_places
 
 COLLECTION_POINT_SPACING_METERS = 150
 # About 90 m, which keeps a facility's pin out of a cluster at the map's first zoom.
@@ -122,4 +122,4 @@ async def seed_places(session: AsyncSession) -> None:
         for place in generate_collection_points()
         if Point(place.lng, place.lat).distance(facility_points) > FACILITY_CLEARANCE_DEGREES
     ]
-    await create_places(session, [*collection_points, *facilities, *generate_containers(midnight)])
+    await insert_places(session, [*collection_points, *facilities, *generate_containers(midnight)])

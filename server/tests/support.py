@@ -31,6 +31,10 @@ def get_item_values(response, field):
     return [item[field] for item in response.json()["items"]]
 
 
-def shift_clock(**duration):
-    """Return a context in which the clock is ahead by `duration`, or behind by a negative one."""
-    return time_machine.travel(datetime.now(UTC) + timedelta(**duration))
+def get_time_from_now(**offset):
+    return datetime.now(UTC) + timedelta(**offset)
+
+
+def shift_clock(**offset):
+    """Return a context in which the clock is moved by the `timedelta` arguments in `offset`."""
+    return time_machine.travel(get_time_from_now(**offset))

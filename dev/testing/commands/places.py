@@ -1,7 +1,7 @@
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.testing.commands import CommandValues
-from tilia.places import service
+from tilia.places import bulk_service, service
 from tilia.places.schemas import PlaceRead, PlaceWrite
 
 
@@ -11,4 +11,5 @@ async def create_place(session: AsyncSession, values: CommandValues) -> PlaceRea
 
 
 async def create_places(session: AsyncSession, values: CommandValues) -> None:
-    await service.create_places(session, map(PlaceWrite.model_validate, values["places"]))
+    places = [PlaceWrite.model_validate(place) for place in values["places"]]
+    await bulk_service.insert_places(session, places)

@@ -1,10 +1,4 @@
-from datetime import UTC, datetime, timedelta
-
-from tests.support import get_item_values, get_problem
-
-
-def shift_now(hours):
-    return datetime.now(UTC) + timedelta(hours=hours)
+from tests.support import get_item_values, get_problem, get_time_from_now
 
 
 async def test_list_alerts_returns_most_severe_first(client, create_alert):
@@ -20,8 +14,10 @@ async def test_list_alerts_returns_most_severe_first(client, create_alert):
 async def test_list_alerts_hides_draft_scheduled_and_expired_alerts(client, create_alert):
     await create_alert(title="Valid")
     await create_alert(is_draft=True)
-    await create_alert(published_at=shift_now(1))
-    await create_alert(published_at=shift_now(-2), valid_to=shift_now(-1))
+    await create_alert(published_at=get_time_from_now(hours=1))
+    await create_alert(
+        published_at=get_time_from_now(hours=-2), valid_to=get_time_from_now(hours=-1)
+    )
 
     response = await client.get("/api/v1/alerts")
 
@@ -29,7 +25,11 @@ async def test_list_alerts_hides_draft_scheduled_and_expired_alerts(client, crea
 
 
 async def test_get_alert_returns_expired_alert(client, create_alert):
-    alert = await create_alert(title="Storm", published_at=shift_now(-2), valid_to=shift_now(-1))
+    alert = await create_alert(
+        title="Storm",
+        published_at=get_time_from_now(hours=-2),
+        valid_to=get_time_from_now(hours=-1),
+    )
 
     response = await client.get(f"/api/v1/alerts/{alert.id}")
 
@@ -46,7 +46,11 @@ async def test_get_alert_returns_404_for_draft(client, create_alert):
 
 async def test_alert_that_editor_creates_is_public(client, create_staff_client):
     editor = await create_staff_client("editor")
-    values = {"title": "Gas leak", "body": "Close windows.", "validTo": shift_now(1).isoformat()}
+    values = {
+        "title": "Gas leak",
+        "body": "Close windows.",
+        "validTo": get_time_from_now(hours=1).isoformat(),
+    }
 
     await editor.post("/api/v1/admin/alerts", json=values)
 
@@ -55,7 +59,11 @@ async def test_alert_that_editor_creates_is_public(client, create_staff_client):
 
 async def test_create_alert_rejects_end_before_publication(create_staff_client):
     editor = await create_staff_client("editor")
-    values = {"title": "Gas leak", "body": "Close windows.", "validTo": shift_now(-1).isoformat()}
+    values = {
+        "title": "Gas leak",
+        "body": "Close windows.",
+        "validTo": get_time_from_now(hours=-1).isoformat(),
+    }
 
     response = await editor.post("/api/v1/admin/alerts", json=values)
 
@@ -83,7 +91,11 @@ async def test_create_alert_stores_street_list_spelling(create_alert, create_str
 
 async def test_create_alert_rejects_unknown_street(create_staff_client):
     editor = await create_staff_client("editor")
-    values = {"title": "Gas leak", "body": "Close windows.", "validTo": shift_now(1).isoformat()}
+    values = {
+        "title": "Gas leak",
+        "body": "Close windows.",
+        "validTo": get_time_from_now(hours=1).isoformat(),
+    }
 
     response = await editor.post("/api/v1/admin/alerts", json={**values, "streets": ["Atlantis"]})
 

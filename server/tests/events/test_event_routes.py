@@ -1,13 +1,9 @@
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 
 import pytest
 
-from tests.support import call_service, get_item_values, get_problem
+from tests.support import call_service, get_item_values, get_problem, get_time_from_now
 from tilia.events import service
-
-
-def get_time_from_now(**offset):
-    return datetime.now(UTC) + timedelta(**offset)
 
 
 async def test_list_events_holds_running_and_future_events_by_start(client, create_event):

@@ -1,9 +1,10 @@
 import asyncio
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 
 import pytest
 import time_machine
 
+from tests.support import get_time_from_now, shift_clock
 from tilia.core.database import open_transaction
 from tilia.core.jobs import run_job
 from tilia.notifications.announcements import announce_scheduled_items, extract_plain_text
@@ -13,10 +14,6 @@ from tilia.notifications.jobs import JOBS
 @pytest.fixture
 async def fetch_messages(client, subscribe_device):
     return await subscribe_device(client)
-
-
-def shift_now(hours):
-    return datetime.now(UTC) + timedelta(hours=hours)
 
 
 async def update_row(row, **values):
@@ -99,7 +96,7 @@ async def test_item_without_notify_residents_notifies_nobody(fetch_messages, cre
 
 
 async def test_scheduled_item_does_not_notify_early(fetch_messages, create_news_item):
-    await create_news_item(published_at=shift_now(1), notify_residents=True)
+    await create_news_item(published_at=get_time_from_now(hours=1), notify_residents=True)
 
     await run_jobs()
 
@@ -107,9 +104,9 @@ async def test_scheduled_item_does_not_notify_early(fetch_messages, create_news_
 
 
 async def test_scheduled_item_notifies_once_when_it_appears(fetch_messages, create_news_item):
-    await create_news_item(published_at=shift_now(1), notify_residents=True)
+    await create_news_item(published_at=get_time_from_now(hours=1), notify_residents=True)
 
-    with time_machine.travel(shift_now(2)):
+    with shift_clock(hours=2):
         await asyncio.gather(announce_scheduled_items(), announce_scheduled_items())
         await run_jobs()
 
@@ -151,9 +148,9 @@ async def test_deleted_alert_is_not_delivered(fetch_messages, create_alert, crea
 
 
 async def test_alert_that_ended_early_is_not_delivered(fetch_messages, create_alert):
-    alert = await create_alert(published_at=shift_now(-2))
+    alert = await create_alert(published_at=get_time_from_now(hours=-2))
 
-    await update_row(alert, valid_to=shift_now(-1))
+    await update_row(alert, valid_to=get_time_from_now(hours=-1))
 
     assert await fetch_messages() == []
 
@@ -163,7 +160,7 @@ async def test_device_away_for_an_hour_gets_each_message_once(fetch_messages, cr
     for title in expected_titles:
         await create_news_item(title=title, notify_residents=True)
 
-    with time_machine.travel(shift_now(1)):
+    with shift_clock(hours=1):
         messages = await fetch_messages() + await fetch_messages()
 
     assert [message["title"] for message in messages] == expected_titles
@@ -176,10 +173,12 @@ def test_extract_plain_text_separates_blocks_and_decodes_entities():
 
 
 async def test_notice_notifies_on_its_posting_day(fetch_messages, create_notice):
-    await create_notice(posted_at=shift_now(72).date(), remove_at=None, notify_residents=True)
+    await create_notice(
+        posted_at=get_time_from_now(hours=72).date(), remove_at=None, notify_residents=True
+    )
     early_messages = await fetch_messages()
 
-    with time_machine.travel(shift_now(96)):
+    with shift_clock(hours=96):
         await run_jobs()
 
     assert (len(early_messages), len(await fetch_messages())) == (0, 1)

@@ -18,12 +18,9 @@ from tilia.core.schemas import (
     VersionedRead,
     VersionedWrite,
 )
+from tilia.core.validation import END_BEFORE_START
 
 ClockTime = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
-
-END_BEFORE_START = LocalizedText(
-    en="The end must be after the start.", cs="Konec musí být později než začátek."
-)
 
 
 class OpeningPeriod(ApiModel):

@@ -7,6 +7,7 @@ from pydantic import AfterValidator, ValidationInfo, field_validator
 from tilia.core.errors import FieldError
 from tilia.core.language import LocalizedText
 from tilia.core.schemas import ApiModel, Day, ShortText
+from tilia.core.validation import END_BEFORE_START
 from tilia.streets.schemas import StreetName, StreetNameRead
 
 
@@ -38,9 +39,7 @@ class CleaningSlotWrite(ApiModel):
         if from_time is not None and to_time is not None and to_time <= from_time:
             raise FieldError(
                 f"to_time {to_time} must be after from_time {from_time}",
-                LocalizedText(
-                    en="The end must be after the start.", cs="Konec musí být později než začátek."
-                ),
+                END_BEFORE_START,
             )
         return to_time
 

@@ -16,6 +16,9 @@ INVALID_CHARACTERS = LocalizedText(
     en="The text contains characters that are not allowed.", cs="Text obsahuje nepovolené znaky."
 )
 NOT_A_NUMBER = LocalizedText(en="Enter a number.", cs="Zadejte číslo.")
+END_BEFORE_START = LocalizedText(
+    en="The end must be after the start.", cs="Konec musí být později než začátek."
+)
 MESSAGES_BY_ISSUE_TYPE = {
     "missing": REQUIRED,
     "string_pattern_mismatch": INVALID_CHARACTERS,

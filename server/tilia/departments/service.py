@@ -26,10 +26,6 @@ async def get_department(session: AsyncSession, department_id: UUID) -> Departme
     return await get_entity(session, Department, department_id)
 
 
-async def find_department_by_name(session: AsyncSession, name: str) -> Department | None:
-    return await session.scalar(select(Department).where(Department.name == name).limit(1))
-
-
 async def check_department_exists(session: AsyncSession, department_id: UUID | None) -> None:
     """Validate a `departmentId` field, and block the department's deletion until commit."""
     if department_id is None:

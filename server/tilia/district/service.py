@@ -5,6 +5,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.core.clock import get_current_time
+from tilia.core.database import acquire_transaction_lock
 from tilia.core.entities import update_entity
 from tilia.district.models import District
 from tilia.district.schemas import DistrictWrite
@@ -18,6 +19,12 @@ async def get_district(session: AsyncSession) -> District:
     return district or District(
         id=DISTRICT_ID, version=0, updated_at=get_current_time(), **DistrictWrite().model_dump()
     )
+
+
+async def lock_district(session: AsyncSession) -> District:
+    """An advisory lock: before the first save there is no row to lock, nor a version to check."""
+    await acquire_transaction_lock(session, "district")
+    return await get_district(session)
 
 
 async def update_district(session: AsyncSession, values: DistrictWrite) -> District:

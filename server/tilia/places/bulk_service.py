@@ -15,6 +15,7 @@ from tilia.places.schemas import PlaceWrite
 async def insert_places(
     session: AsyncSession, values_list: Sequence[PlaceWrite]
 ) -> list[RowVersion]:
+    """`values_list` must not be empty."""
     created_rows = [RowVersion(uuid4(), version=1) for _ in values_list]
     source = build_row_source(
         Place,

@@ -4,7 +4,6 @@ from uuid import UUID
 from pydantic import Field, ValidationInfo, field_validator
 
 from tilia.core.errors import FieldError
-from tilia.core.language import LocalizedText
 from tilia.core.schemas import (
     ApiModel,
     Instant,
@@ -16,7 +15,7 @@ from tilia.core.schemas import (
     VersionedRead,
     VersionedWrite,
 )
-from tilia.core.validation import REQUIRED
+from tilia.core.validation import END_BEFORE_START, REQUIRED
 from tilia.media.schemas import ImageReference, MediaUrl
 from tilia.places.models import PlaceType, WasteType
 
@@ -59,9 +58,7 @@ class PlaceWrite(ApiModel):
         if valid_from and valid_to and valid_to <= valid_from:
             raise FieldError(
                 "valid_to must be later than valid_from",
-                LocalizedText(
-                    en="The end must be after the start.", cs="Konec musí být po začátku."
-                ),
+                END_BEFORE_START,
             )
         return valid_to
 

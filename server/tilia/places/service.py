@@ -66,13 +66,6 @@ async def create_place(
     return await add_entity(session, Place(**values.model_dump(), shared_place_id=shared_place_id))
 
 
-async def create_places(session: AsyncSession, values_list: Iterable[PlaceWrite]) -> list[Place]:
-    places = [Place(**values.model_dump()) for values in values_list]
-    session.add_all(places)
-    await session.flush()
-    return places
-
-
 async def update_place(session: AsyncSession, place: Place, values: PlaceWrite) -> Place:
     return await update_entity(session, place, values)
 
