@@ -13,7 +13,7 @@ from shapely.ops import nearest_points
 from tilia.core.language import LocalizedText
 from tilia.imports.errors import CellError
 from tilia.imports.values.coordinates import Position, get_representative_position
-from tilia.streets.geometry import measure_distance_meters
+from tilia.streets.geometry import measure_distances_meters
 from tilia.streets.models import Street
 from tilia.streets.names import normalize_street_name
 from tilia.streets.service import match_street
@@ -50,7 +50,7 @@ STREET_WITHOUT_GEOMETRY = LocalizedText(
 
 def locate_crossing(street: Street, other_street: Street) -> Position:
     first, second = nearest_points(shape(street.geometry), shape(other_street.geometry))
-    gap_meters = measure_distance_meters(first.__geo_interface__, second.y, second.x)
+    [gap_meters] = measure_distances_meters([first.__geo_interface__], second.y, second.x)
     is_crossing = gap_meters <= MAX_CROSSING_GAP_METERS
     return get_representative_position(
         shapely.MultiPoint([first, second]).centroid if is_crossing else first

@@ -9,7 +9,7 @@ from tilia.streets.errors import DuplicateStreetError, UnknownStreetError
 from tilia.streets.geometry import (
     METERS_PER_LATITUDE_DEGREE,
     get_meters_per_longitude_degree,
-    measure_distance_meters,
+    measure_distances_meters,
 )
 from tilia.streets.models import Street
 from tilia.streets.names import normalize_street_name
@@ -77,13 +77,12 @@ async def find_street_within(
         )
         .order_by(Street.name)
     )
-    distances = {
-        street: measure_distance_meters(street.geometry, lat, lng)
-        for street in candidates
-        if street.geometry
-    }
-    nearby_streets = [street for street, distance in distances.items() if distance <= radius_meters]
-    return min(nearby_streets, key=lambda street: distances[street], default=None)
+    geometries = {street: street.geometry for street in candidates if street.geometry}
+    if not geometries:
+        return None
+    distances = measure_distances_meters(list(geometries.values()), lat, lng)
+    distance, street = min(zip(distances, geometries, strict=True), key=lambda pair: pair[0])
+    return street if distance <= radius_meters else None
 
 
 async def find_nearest_street(session: AsyncSession, lat: float, lng: float) -> Street | None:
