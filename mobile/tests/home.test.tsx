@@ -98,6 +98,16 @@ test('Home needs only its own request', async () => {
   expect(await screen.findByText('New lindens')).toBeOnTheScreen();
 });
 
+test('a warm start shows the cached Home before any response', async () => {
+  await launchWithCachedNews();
+  network.setFault('noResponse');
+
+  await restartApp();
+
+  expect(await screen.findByText('New lindens')).toBeOnTheScreen();
+  expect(screen.queryByText(OFFLINE_BANNER)).toBeNull();
+});
+
 test.each(['unreachable', 'captivePortal', 'serverError'] as const)(
   'a restart with the fault %s shows cached content and its age',
   async (fault) => {

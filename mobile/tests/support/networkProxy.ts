@@ -3,7 +3,8 @@ import { createServer, type IncomingMessage, request as sendRequest } from 'node
 import { type AddressInfo, connect, type Socket } from 'node:net';
 
 /** `lostResponse` reaches the server; the other faults do not. */
-export type NetworkFault = 'unreachable' | 'lostResponse' | 'serverError' | 'captivePortal';
+export type NetworkFault =
+  'unreachable' | 'noResponse' | 'lostResponse' | 'serverError' | 'captivePortal';
 
 type SelectFault = (request: { method: string; path: string }) => NetworkFault | undefined;
 
@@ -21,6 +22,7 @@ export async function startNetworkProxy(targetUrl: string) {
     requests.push(`${method} ${url}`);
     const fault = getFault(request);
     if (fault === 'unreachable') return request.socket.destroy();
+    if (fault === 'noResponse') return undefined;
     if (fault === 'serverError') return response.writeHead(502).end('Bad Gateway');
     if (fault === 'captivePortal') {
       return response.writeHead(200, { 'Content-Type': 'text/html' }).end('<h1>Sign in</h1>');
