@@ -6,7 +6,6 @@ const apiUrl = process.env.PUBLIC_BASE_URL ?? 'http://127.0.0.1:8000';
 
 export default defineConfig({
   plugins: [react()],
-  // One bundle: after a release, an open tab with unsaved text never asks for a removed chunk.
-  build: { chunkSizeWarningLimit: 2500 },
+  build: { chunkSizeWarningLimit: 1300 },
   server: { port: 5173, strictPort: true, proxy: { '/api/': apiUrl, '/media/': apiUrl } },
 });

@@ -2,8 +2,8 @@ import '@fontsource-variable/geologica';
 import '@mantine/core/styles.layer.css';
 import '@mantine/dropzone/styles.layer.css';
 import '@mantine/notifications/styles.layer.css';
-import '@mantine/tiptap/styles.layer.css';
 import './theme/global.css';
+import './api/configureZod';
 import './i18n/setup';
 
 import { MantineProvider } from '@mantine/core';

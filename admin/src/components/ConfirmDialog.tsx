@@ -1,8 +1,9 @@
-import { Button, Group, Modal, Stack } from '@mantine/core';
+import { Button, Group, Stack } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Dialog } from './Dialog';
 import { ErrorAlert } from './ErrorAlert';
 
 type Props = {
@@ -23,7 +24,7 @@ export function ConfirmDialog(props: Props): ReactElement {
   const mutation = useMutation({ mutationFn: onConfirm, onSuccess: onClose, onError: undefined });
 
   return (
-    <Modal opened onClose={onClose} title={title}>
+    <Dialog onClose={onClose} title={title}>
       <Stack>
         {children}
         <ErrorAlert error={mutation.error} />
@@ -40,6 +41,6 @@ export function ConfirmDialog(props: Props): ReactElement {
           </Button>
         </Group>
       </Stack>
-    </Modal>
+    </Dialog>
   );
 }

@@ -1,5 +1,5 @@
 import { Button, Text } from '@mantine/core';
-import { useDisclosure, useFocusReturn } from '@mantine/hooks';
+import { useDisclosure } from '@mantine/hooks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoTrashOutline } from 'react-icons/io5';
@@ -12,7 +12,6 @@ type Props = { name: string; onDelete: () => Promise<unknown> };
 export function DeleteButton({ name, onDelete }: Props): ReactElement {
   const { t } = useTranslation();
   const [isOpen, { open, close }] = useDisclosure();
-  useFocusReturn({ opened: isOpen });
 
   return (
     <>

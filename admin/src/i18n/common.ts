@@ -35,6 +35,7 @@ const en = {
     forbidden: 'Your role does not include this page',
     crashed: 'Something went wrong on this page',
     goHome: 'Go to Today',
+    reload: 'Reload the page',
   },
   validation: {
     required: 'Fill in this field.',
@@ -98,8 +99,6 @@ const en = {
     linkEditorInternalLink: 'Open in the same tab',
     linkEditorSave: 'Add link',
   },
-  richTextLoss:
-    'This text has images or tables that the editor cannot show. Editing the text removes them.',
   roles: { editor: 'Editor', clerk: 'Clerk', administrator: 'Administrator' },
 };
 
@@ -137,7 +136,8 @@ export default defineTranslations('common', en, {
     notFound: 'Tato stránka neexistuje',
     forbidden: 'K této stránce vaše role nemá přístup',
     crashed: 'Na této stránce se něco pokazilo',
-    goHome: 'Přejít na Dnes',
+    goHome: 'Přejít na přehled',
+    reload: 'Načíst stránku znovu',
   },
   validation: {
     required: 'Vyplňte toto pole.',
@@ -201,7 +201,5 @@ export default defineTranslations('common', en, {
     linkEditorInternalLink: 'Otevřít na stejné kartě',
     linkEditorSave: 'Přidat odkaz',
   },
-  richTextLoss:
-    'Text obsahuje obrázky nebo tabulky, které editor neumí zobrazit. Úpravou textu se odstraní.',
   roles: { editor: 'Redaktor', clerk: 'Referent', administrator: 'Správce' },
 });

@@ -2,7 +2,7 @@ import { Button } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoBugOutline, IoCompassOutline, IoLockClosedOutline } from 'react-icons/io5';
-import { Outlet } from 'react-router';
+import { Link, Outlet } from 'react-router';
 
 import type { StaffRole } from '../api/generated';
 import { hasRole, useSession } from '../api/session';
@@ -21,9 +21,16 @@ export function RouteProblem({ kind }: { kind: keyof typeof ICONS }): ReactEleme
         tone="gray"
         title={t(`errors.${kind}`)}
         action={
-          <Button component="a" href="/" mt="xs">
-            {t('errors.goHome')}
-          </Button>
+          kind === 'crashed' ? (
+            // A release removes the previous build's chunks, which an open tab still requests.
+            <Button mt="xs" onClick={() => window.location.reload()}>
+              {t('errors.reload')}
+            </Button>
+          ) : (
+            <Button component={Link} to="/" mt="xs">
+              {t('errors.goHome')}
+            </Button>
+          )
         }
       />
     </Page>

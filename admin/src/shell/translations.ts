@@ -45,7 +45,7 @@ export default defineTranslations('shell', en, {
   skipToContent: 'Přejít k obsahu',
   groups: {
     residents: 'Obyvatelé',
-    publishing: 'Publikování',
+    publishing: 'Zveřejňování',
     district: 'Městská část',
     administration: 'Správa',
   },

@@ -1,148 +1,47 @@
-import 'leaflet/dist/leaflet.css';
-
 import { Button, Skeleton, Stack, Text } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
-import { type FitBoundsOptions, latLng, latLngBounds, type LatLngBounds } from 'leaflet';
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { lazy, Suspense, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MapContainer, TileLayer, useMap, useMapEvents, ZoomControl } from 'react-leaflet';
 
-import type { BaseMapRead } from '../../api/generated';
 import { getBaseMapOptions } from '../../api/generated/@tanstack/react-query.gen';
 import classes from './DistrictMap.module.css';
-import type { MapPin, Position } from './mapPin';
-import { PinLayer } from './PinLayer';
-import { getStreetLines, StreetLayer } from './StreetLayer';
+import type { MapContentProps } from './LeafletMap';
 
-const MAX_ZOOM = 19;
-const DISTRICT_VIEW_HEIGHT_METERS = 380;
-const FIT_OPTIONS: FitBoundsOptions = { padding: [32, 32], maxZoom: 17, animate: false };
+const LeafletMap = lazy(() => import('./LeafletMap'));
+
 const BASE_MAP_STALE_TIME_MS = 60_000;
 
-type DistrictMapProps = {
+type Props = MapContentProps & {
   /** The map's name for screen readers. */
   label: string;
-  /** Keep the array's identity between renders when it is large: each new one is clustered. */
-  pins: MapPin[];
-  selectedPinId?: string | null;
-  onSelectPin?: (pinId: string) => void;
-  /** Called for a click on the map, and with the map's centre for Enter. */
-  onPickPosition?: (position: Position) => void;
-  /** What the map starts with: all pins (the default), or the district's centre. */
-  initialView?: 'pins' | 'district';
   height?: number;
-  /** More react-leaflet layers. */
-  children?: ReactNode;
 };
-
-function getInitialBounds(baseMap: BaseMapRead, pins: MapPin[]): LatLngBounds {
-  if (pins.length > 0) return latLngBounds(pins);
-  if (baseMap.lat !== null && baseMap.lng !== null) {
-    return latLng(baseMap.lat, baseMap.lng).toBounds(DISTRICT_VIEW_HEIGHT_METERS);
-  }
-  const streetPoints = baseMap.streets.flatMap(getStreetLines).flat();
-  return streetPoints.length > 0 ? latLngBounds(streetPoints) : latLngBounds([35, -10], [60, 30]);
-}
-
-type MapBehaviorProps = Pick<DistrictMapProps, 'pins' | 'onPickPosition'> & {
-  selectedPin?: MapPin;
-};
-
-/** Keeps the selection, or else at least one pin, in view; and reports picked positions. */
-function MapBehavior({ pins, selectedPin, onPickPosition }: MapBehaviorProps): null {
-  const map = useMap();
-
-  const revealPins = useEffectEvent(() => {
-    if (selectedPin) {
-      map.panInside(selectedPin, FIT_OPTIONS);
-    } else if (pins.length > 0 && !pins.some((pin) => map.getBounds().contains(pin))) {
-      map.fitBounds(latLngBounds(pins), FIT_OPTIONS);
-    }
-  });
-  useEffect(() => revealPins(), [selectedPin?.lat, selectedPin?.lng, pins.length]);
-
-  useEffect(() => {
-    // Leaflet tracks only the window's size, but a side panel resizes the map too.
-    const observer = new ResizeObserver(() => map.invalidateSize());
-    observer.observe(map.getContainer());
-    return () => observer.disconnect();
-  }, [map]);
-
-  useMapEvents({
-    click: ({ latlng }) => onPickPosition?.(latlng.wrap()),
-    keydown: ({ originalEvent }) => {
-      const isMapFocused = originalEvent.target === map.getContainer();
-      if (isMapFocused && originalEvent.key === 'Enter') onPickPosition?.(map.getCenter().wrap());
-    },
-  });
-  return null;
-}
-
-function LeafletMap({
-  baseMap,
-  pins,
-  selectedPinId,
-  onSelectPin,
-  onPickPosition,
-  initialView = 'pins',
-  children,
-}: DistrictMapProps & { baseMap: BaseMapRead }): ReactElement {
-  const { t } = useTranslation('map');
-  const [initialBounds] = useState(() =>
-    getInitialBounds(baseMap, initialView === 'pins' ? pins : []),
-  );
-  const selectedPin = pins.find((pin) => pin.id === selectedPinId);
-
-  return (
-    <>
-      <MapContainer
-        className={classes.map}
-        bounds={initialBounds}
-        boundsOptions={FIT_OPTIONS}
-        maxZoom={MAX_ZOOM}
-        zoomSnap={0.5}
-        scrollWheelZoom={false}
-        zoomControl={false}
-        attributionControl={false}
-      >
-        {baseMap.tileUrl ? (
-          <TileLayer url={baseMap.tileUrl} maxZoom={MAX_ZOOM} referrerPolicy="origin" />
-        ) : (
-          <StreetLayer streets={baseMap.streets} />
-        )}
-        {children}
-        <PinLayer pins={pins} selectedPin={selectedPin} onSelect={onSelectPin} />
-        <ZoomControl position="topright" zoomInTitle={t('zoomIn')} zoomOutTitle={t('zoomOut')} />
-        <MapBehavior pins={pins} selectedPin={selectedPin} onPickPosition={onPickPosition} />
-      </MapContainer>
-      {/* Leaflet's own attribution control would parse this text as HTML. */}
-      {baseMap.tileUrl && baseMap.tileAttribution && (
-        <span className={classes.attribution}>{baseMap.tileAttribution}</span>
-      )}
-    </>
-  );
-}
 
 /** A map of the district with clustered pins. */
-export function DistrictMap(props: DistrictMapProps): ReactElement {
-  const { t } = useTranslation('map');
+export function DistrictMap({ label, height = 260, ...contentProps }: Props): ReactElement {
+  const { t } = useTranslation(['map', 'common']);
   const baseMapQuery = useQuery({ ...getBaseMapOptions(), staleTime: BASE_MAP_STALE_TIME_MS });
+  const skeleton = <Skeleton h="100%" aria-busy />;
 
   return (
     <div
       role="group"
-      aria-label={props.label}
+      aria-label={label}
       className={classes.frame}
-      style={{ height: props.height ?? 260 }}
-      data-picking={props.onPickPosition ? true : undefined}
+      style={{ height }}
+      data-picking={contentProps.onPickPosition ? true : undefined}
     >
-      {baseMapQuery.data && <LeafletMap baseMap={baseMapQuery.data} {...props} />}
-      {baseMapQuery.isPending && <Skeleton h="100%" />}
+      {baseMapQuery.data && (
+        <Suspense fallback={skeleton}>
+          <LeafletMap baseMap={baseMapQuery.data} {...contentProps} />
+        </Suspense>
+      )}
+      {baseMapQuery.isPending && skeleton}
       {baseMapQuery.isLoadingError && (
         <Stack h="100%" align="center" justify="center" gap="xs">
           <Text>{t('loadError')}</Text>
           <Button variant="default" onClick={() => void baseMapQuery.refetch()}>
-            {t('retry')}
+            {t('common:actions.retry')}
           </Button>
         </Stack>
       )}

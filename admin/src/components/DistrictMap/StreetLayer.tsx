@@ -11,7 +11,7 @@ const MIN_LABEL_ZOOM = 16;
 const MAX_LABEL_COUNT = 60;
 
 /** An address point becomes a line of zero length, which a round line cap draws as a dot. */
-export function getStreetLines({ geometry }: StreetRead): LatLngTuple[][] {
+export function getStreetLines({ geometry }: Pick<StreetRead, 'geometry'>): LatLngTuple[][] {
   if (!geometry) return [];
   const lines =
     geometry.type === 'MultiPoint'

@@ -1,9 +1,10 @@
-import { Button, Group, Modal, Stack } from '@mantine/core';
+import { Button, Group, Stack } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 
+import { Dialog } from '../Dialog';
 import { ErrorAlert } from '../ErrorAlert';
 import { showSuccess } from '../toasts';
 import { useSchemaForm } from './useSchemaForm';
@@ -33,8 +34,7 @@ export function FormDialog<Schema extends z.ZodObject>(props: Props<Schema>): Re
   });
 
   return (
-    <Modal
-      opened
+    <Dialog
       onClose={props.onClose}
       title={props.title}
       closeOnClickOutside={!form.isDirty()}
@@ -54,6 +54,6 @@ export function FormDialog<Schema extends z.ZodObject>(props: Props<Schema>): Re
           </Group>
         </Stack>
       </form>
-    </Modal>
+    </Dialog>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IoWarning } from 'react-icons/io5';
 
 import type { Action, ImportSummary } from '../../api/generated';
+import { joinDetails } from '../../utils/joinDetails';
 import { StatusBadge } from '../StatusBadge';
 import { APPEARANCE_BY_ACTION } from './appearance';
 import { listActionCounts } from './summary';
@@ -54,7 +55,7 @@ export function SummaryDetails({ summary }: Props): ReactElement {
           {summary.rejectedRows.map(({ rowNumber, column, message }) => (
             <List.Item key={rowNumber}>
               <Text component="span" display="block" size="sm" fw={500}>
-                {[t('row', { rowNumber }), column].filter(Boolean).join(' · ')}
+                {joinDetails(t('row', { rowNumber }), column)}
               </Text>
               <Text component="span" size="sm" c="dimmed" style={{ overflowWrap: 'anywhere' }}>
                 {message}

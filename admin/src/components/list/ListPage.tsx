@@ -1,14 +1,14 @@
-import { Button } from '@mantine/core';
 import type { QueryKey } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconType } from 'react-icons';
-import { IoAdd, IoSearch } from 'react-icons/io5';
-import { Link, useSearchParams } from 'react-router';
+import { useSearchParams } from 'react-router';
 
 import { useSearchParameter } from '../../hooks/useSearchParameter';
 import { EmptyState } from '../EmptyState';
 import { Page } from '../Page';
+import { CreateButton } from './CreateButton';
+import { NoMatchState } from './NoMatchState';
 import { PagedList, type PageResponse } from './PagedList';
 import { SearchField } from './SearchField';
 
@@ -36,17 +36,7 @@ export function ListPage<Item extends { id: string | number }>(props: Props<Item
 
   const emptyState =
     searchParams.size > 0 ? (
-      <EmptyState
-        icon={IoSearch}
-        tone="gray"
-        title={t('list.noMatchTitle')}
-        text={t('list.noMatchText')}
-        action={
-          <Button variant="light" onClick={() => setSearchParams({})}>
-            {t('list.clearFilters')}
-          </Button>
-        }
-      />
+      <NoMatchState onClearFilters={() => setSearchParams({})} />
     ) : (
       <EmptyState icon={props.emptyIcon} title={t('list.emptyTitle')} text={props.emptyText} />
     );
@@ -60,11 +50,7 @@ export function ListPage<Item extends { id: string | number }>(props: Props<Item
         <>
           <SearchField label={t('actions.search')} value={query} onChange={setQuery} />
           {props.actions}
-          {props.createLabel && (
-            <Button component={Link} to="new" leftSection={<IoAdd size={18} aria-hidden />}>
-              {props.createLabel}
-            </Button>
-          )}
+          {props.createLabel && <CreateButton label={props.createLabel} />}
         </>
       }
     >

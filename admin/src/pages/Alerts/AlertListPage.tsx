@@ -10,6 +10,7 @@ import { PublishingBadge, PublishingFilter } from '../../components/publishing';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useDistrictTime } from '../../hooks/useDistrictTime';
 import { useSearchParameter } from '../../hooks/useSearchParameter';
+import { joinDetails } from '../../utils/joinDetails';
 
 const SEVERITY_STYLES = {
   info: { tone: 'blue', icon: IoInformationCircle },
@@ -31,7 +32,7 @@ function AlertRow({ alert }: { alert: AdminAlertRead }): ReactElement {
     <ListRow
       to={alert.id}
       title={alert.title}
-      subtitle={details.join(' · ')}
+      subtitle={joinDetails(...details)}
       {...SEVERITY_STYLES[alert.severity]}
     >
       {hasEnded ? (

@@ -1,5 +1,5 @@
 import { Button, Text, Textarea } from '@mantine/core';
-import { useDisclosure, useFocusReturn } from '@mantine/hooks';
+import { useDisclosure } from '@mantine/hooks';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,8 @@ import { FormDialog } from '../../components/form/FormDialog';
 import { ListRow } from '../../components/list/ListRow';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useDistrictTime } from '../../hooks/useDistrictTime';
-import { formatBookingCode, joinDetails } from './formatting';
+import { joinDetails } from '../../utils/joinDetails';
+import { formatBookingCode } from './formatBookingCode';
 
 const BADGE_STYLES = {
   done: { tone: 'green', icon: IoCheckmarkCircle },
@@ -25,7 +26,6 @@ function BookedActions({ appointment }: Props): ReactElement {
   const { t } = useTranslation('appointments');
   const { formatDateTime, formatPattern, getToday } = useDistrictTime();
   const [isCancelling, cancellationDialog] = useDisclosure();
-  useFocusReturn({ opened: isCancelling });
   const markDone = useMutation(markAppointmentDoneMutation());
   const { id, name, counter, start } = appointment;
 

@@ -1,5 +1,5 @@
 import { Button, Group } from '@mantine/core';
-import { useDisclosure, useFocusReturn } from '@mantine/hooks';
+import { useDisclosure } from '@mantine/hooks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoCall, IoSearch } from 'react-icons/io5';
@@ -20,7 +20,6 @@ export function AppointmentsPage(): ReactElement {
   const { t } = useTranslation('appointments');
   const [query, setQuery] = useSearchParameter('query');
   const [isBooking, bookingDialog] = useDisclosure();
-  useFocusReturn({ opened: isBooking });
 
   return (
     <Page

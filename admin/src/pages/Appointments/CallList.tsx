@@ -12,7 +12,7 @@ import {
 import { ErrorAlert } from '../../components/ErrorAlert';
 import { ListRow, RowList } from '../../components/list/ListRow';
 import { useDistrictTime } from '../../hooks/useDistrictTime';
-import { joinDetails } from './formatting';
+import { joinDetails } from '../../utils/joinDetails';
 
 function CallRow({ appointment }: { appointment: AdminAppointmentRead }): ReactElement {
   const { t } = useTranslation('appointments');

@@ -1,16 +1,15 @@
-import { Button } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IoAdd, IoLockClosed } from 'react-icons/io5';
-import { Link } from 'react-router';
+import { IoLockClosed } from 'react-icons/io5';
 
 import { listClosures } from '../../api/generated';
 import { EmptyState } from '../../components/EmptyState';
+import { CreateButton } from '../../components/list/CreateButton';
 import { ListRow } from '../../components/list/ListRow';
 import { PagedList } from '../../components/list/PagedList';
 import { Page } from '../../components/Page';
 import { useDistrictTime } from '../../hooks/useDistrictTime';
-import { joinDetails } from './formatting';
+import { joinDetails } from '../../utils/joinDetails';
 import { useCounters } from './useCounters';
 
 export function ClosureListPage(): ReactElement {
@@ -23,11 +22,7 @@ export function ClosureListPage(): ReactElement {
       title={t('closures.title')}
       subtitle={t('closures.holidays')}
       backTo=".."
-      actions={
-        <Button component={Link} to="new" leftSection={<IoAdd size={18} aria-hidden />}>
-          {t('closures.create')}
-        </Button>
-      }
+      actions={<CreateButton label={t('closures.create')} />}
     >
       <PagedList
         queryKey={['closures']}

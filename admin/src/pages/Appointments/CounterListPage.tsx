@@ -1,17 +1,16 @@
-import { Button } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IoAdd, IoCheckmarkCircle, IoIdCard, IoPauseCircle } from 'react-icons/io5';
-import { Link } from 'react-router';
+import { IoCheckmarkCircle, IoIdCard, IoPauseCircle } from 'react-icons/io5';
 
 import { listAdminCounters } from '../../api/generated';
 import { EmptyState } from '../../components/EmptyState';
+import { CreateButton } from '../../components/list/CreateButton';
 import { ListRow } from '../../components/list/ListRow';
 import { PagedList } from '../../components/list/PagedList';
 import { Page } from '../../components/Page';
 import { StatusBadge } from '../../components/StatusBadge';
+import { joinDetails } from '../../utils/joinDetails';
 import { COUNTER_ICONS } from './counterIcons';
-import { joinDetails } from './formatting';
 
 export function CounterListPage(): ReactElement {
   const { t } = useTranslation('appointments');
@@ -20,11 +19,7 @@ export function CounterListPage(): ReactElement {
     <Page
       title={t('counters.title')}
       backTo=".."
-      actions={
-        <Button component={Link} to="new" leftSection={<IoAdd size={18} aria-hidden />}>
-          {t('counters.create')}
-        </Button>
-      }
+      actions={<CreateButton label={t('counters.create')} />}
     >
       <PagedList
         queryKey={['counters']}

@@ -32,7 +32,7 @@ export default defineTranslations('cleaning', en, {
   create: 'Přidat čištění',
   empty: 'Obyvatelé uvidí termíny pro svou ulici a mohou si je nechat večer předem připomenout.',
   upcoming: 'Nadcházející',
-  past: 'Minulá',
+  past: 'Proběhlá',
   withoutTime: 'Čas neuveden',
   fields: {
     street: 'Ulice',
@@ -44,6 +44,6 @@ export default defineTranslations('cleaning', en, {
   },
   notification: {
     title: 'Obyvatelé se to dozvědí',
-    text: 'Když přidáte, změníte nebo smažete termín v příštích 14 dnech, dostanou obyvatelé s touto uloženou ulicí oznámení.',
+    text: 'Když přidáte, změníte nebo smažete termín v příštích 14 dnech, dostane oznámení každý, kdo má tuto ulici uloženou.',
   },
 });

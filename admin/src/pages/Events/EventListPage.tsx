@@ -12,6 +12,7 @@ import { PublishingBadge, PublishingFilter } from '../../components/publishing';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useDistrictTime } from '../../hooks/useDistrictTime';
 import { useSearchParameter } from '../../hooks/useSearchParameter';
+import { joinDetails } from '../../utils/joinDetails';
 import { formatEventTime } from './eventTime';
 
 const CATEGORY_STYLES = {
@@ -30,7 +31,7 @@ function EventRow({ event }: { event: AdminEventRead }): ReactElement {
       {...CATEGORY_STYLES[event.category]}
       imageUrl={event.thumbnailUrl}
       title={event.title}
-      subtitle={[formatEventTime(event, districtTime), event.venueName].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(formatEventTime(event, districtTime), event.venueName)}
     >
       {event.isCancelled && <StatusBadge label={t('cancelled')} tone="red" icon={IoCloseCircle} />}
       <PublishingBadge item={event} />

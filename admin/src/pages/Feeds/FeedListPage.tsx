@@ -1,13 +1,12 @@
-import { Button } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IoAdd, IoSync } from 'react-icons/io5';
-import { Link } from 'react-router';
+import { IoSync } from 'react-icons/io5';
 
 import { listFeedsOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { EmptyState } from '../../components/EmptyState';
 import { APPEARANCE_BY_ACTION, APPEARANCE_BY_KIND } from '../../components/imports/appearance';
+import { CreateButton } from '../../components/list/CreateButton';
 import { ListRow, RowList } from '../../components/list/ListRow';
 import { Page } from '../../components/Page';
 import { QueryBoundary } from '../../components/QueryBoundary';
@@ -26,11 +25,7 @@ export function FeedListPage(): ReactElement {
     <Page
       title={t('title')}
       subtitle={t('subtitle')}
-      actions={
-        <Button component={Link} to="new" leftSection={<IoAdd size={18} aria-hidden />}>
-          {t('create')}
-        </Button>
-      }
+      actions={<CreateButton label={t('create')} />}
     >
       <QueryBoundary query={feedsQuery}>
         {({ items }) =>

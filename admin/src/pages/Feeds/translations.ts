@@ -3,7 +3,7 @@ import { defineTranslations } from '../../i18n/translations';
 const en = {
   title: 'Feeds',
   subtitle: 'Read every ten minutes from the district’s own systems.',
-  create: 'Add a feed',
+  create: 'Add feed',
   feedTitle: 'Feed: {{kind}}',
   emptyTitle: 'No feeds yet',
   emptyText:

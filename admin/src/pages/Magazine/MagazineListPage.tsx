@@ -6,6 +6,7 @@ import { listAdminMagazineIssues } from '../../api/generated';
 import { ListPage } from '../../components/list/ListPage';
 import { ListRow } from '../../components/list/ListRow';
 import { PublishingBadge } from '../../components/publishing';
+import { joinDetails } from '../../utils/joinDetails';
 
 export function MagazineListPage(): ReactElement {
   const { t } = useTranslation(['magazine', 'documents']);
@@ -24,9 +25,10 @@ export function MagazineListPage(): ReactElement {
           icon={IoBook}
           imageUrl={issue.thumbnailUrl}
           title={t('issue', { number: issue.number, year: issue.year })}
-          subtitle={[issue.title, t('documents:pageCount', { count: issue.document.pageCount })]
-            .filter(Boolean)
-            .join(' · ')}
+          subtitle={joinDetails(
+            issue.title,
+            t('documents:pageCount', { count: issue.document.pageCount }),
+          )}
         >
           <PublishingBadge item={issue} />
         </ListRow>

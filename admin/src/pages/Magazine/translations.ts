@@ -2,7 +2,7 @@ import { defineTranslations } from '../../i18n/translations';
 
 const en = {
   title: 'Magazine',
-  create: 'Add an issue',
+  create: 'Add issue',
   empty: 'Upload an issue as a PDF. Its first page becomes the cover in the app.',
   issue: 'Issue {{number}}/{{year}}',
   fields: { year: 'Year', number: 'Number', title: 'Cover story (optional)' },

@@ -10,6 +10,7 @@ import { PublishingBadge, PublishingFilter } from '../../components/publishing';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useDistrictTime } from '../../hooks/useDistrictTime';
 import { useSearchParameter } from '../../hooks/useSearchParameter';
+import { joinDetails } from '../../utils/joinDetails';
 
 function NoticeRow({ notice }: { notice: AdminNoticeRead }): ReactElement {
   const { t } = useTranslation('notices');
@@ -29,7 +30,7 @@ function NoticeRow({ notice }: { notice: AdminNoticeRead }): ReactElement {
       icon={IoDocumentText}
       tone="blue"
       title={notice.title}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(...details)}
     >
       {notice.removeAt && notice.removeAt < getToday() ? (
         <StatusBadge label={t('expired')} tone="gray" icon={IoArchive} />

@@ -12,6 +12,7 @@ import { ListRow } from '../../components/list/ListRow';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useDistrictTime } from '../../hooks/useDistrictTime';
 import { useSearchParameter } from '../../hooks/useSearchParameter';
+import { joinDetails } from '../../utils/joinDetails';
 import { PlaceOverviewMap } from './PlaceOverviewMap';
 import { APPEARANCE_BY_PLACE_TYPE } from './placeTypes';
 
@@ -35,7 +36,7 @@ function PlaceRow({ place }: { place: AdminPlaceRead }): ReactElement {
     <ListRow
       to={place.id}
       title={place.name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(...details)}
       {...APPEARANCE_BY_PLACE_TYPE[place.type]}
     >
       {place.isApproximate && <StatusBadge label={t('approximate')} tone="gray" icon={IoLocate} />}

@@ -11,6 +11,7 @@ import {
 } from 'react-icons/io5';
 
 import type { AdminReport } from '../../api/generated';
+import { joinDetails } from '../../utils/joinDetails';
 
 type FactProps = { icon: IconType; children: ReactNode };
 
@@ -45,7 +46,7 @@ export function ReportFacts({ report }: { report: AdminReport }): ReactElement {
   return (
     <>
       <FactRow icon={IoLocationOutline}>
-        {report.address || [report.street, coordinates].filter(Boolean).join(' · ')}
+        {report.address || joinDetails(report.street, coordinates)}
       </FactRow>
       {report.contact && <ContactRow contact={report.contact} />}
       {report.followerCount > 0 && (

@@ -98,7 +98,7 @@ export default defineTranslations('reports', en, {
   title: 'Hlášení závad',
   search: 'Hledat hlášení',
   export: 'Export',
-  map: 'Mapa vypsaných hlášení',
+  map: 'Mapa hlášení ze seznamu',
   emptyTitle: 'Žádná hlášení',
   emptyText: 'Hlášení, která lidé pošlou z aplikace, najdete mezi novými.',
   queues: {
@@ -173,7 +173,7 @@ export default defineTranslations('reports', en, {
     title_one: 'Zamítnout {{count}} hlášení jako spam?',
     title_few: 'Zamítnout {{count}} hlášení jako spam?',
     title_other: 'Zamítnout {{count}} hlášení jako spam?',
-    text: 'Nikdo nedostane oznámení. Tuto akci nelze vrátit.',
+    text: 'Nikdo nedostane oznámení. Tento krok nelze vrátit.',
     done: 'Zamítnuto jako spam',
   },
   templates: {

@@ -33,11 +33,11 @@ export default defineTranslations('residentData', en, {
   contactHint: 'Než cokoli předáte nebo vymažete, ověřte totožnost žadatele.',
   find: 'Najít záznamy',
   introTitle: 'Vyřiďte žádost o přístup nebo výmaz',
-  introText: 'Najděte objednání, hlášení závad a náměty, u kterých je kontakt žadatele.',
+  introText: 'Najděte rezervace, hlášení závad a náměty, u kterých je kontakt žadatele.',
   emptyTitle: 'Žádné záznamy',
-  emptyText: 'Kontakt {{contact}} není u žádného objednání, hlášení ani námětu.',
+  emptyText: 'Kontakt {{contact}} není u žádné rezervace, hlášení ani námětu.',
   resultTitle: 'Záznamy kontaktu {{contact}}',
-  appointments: 'Objednání ({{total}})',
+  appointments: 'Rezervace ({{total}})',
   reports: 'Hlášení závad ({{total}})',
   suggestions: 'Náměty ({{total}})',
   export: 'Exportovat',
@@ -45,5 +45,5 @@ export default defineTranslations('residentData', en, {
   erased: 'Záznamy byly vymazány',
   confirmTitle: 'Vymazat záznamy kontaktu {{contact}}?',
   confirmText:
-    'Budoucí objednání se zruší bez upozornění. Objednání a hlášení závad zůstanou bez jména a kontaktu. Náměty a neodeslané e-maily se smažou. Tento krok nelze vrátit.',
+    'Budoucí rezervace se zruší bez upozornění. Rezervace a hlášení závad zůstanou bez jména a kontaktu. Náměty a neodeslané e-maily se smažou. Tento krok nelze vrátit.',
 });

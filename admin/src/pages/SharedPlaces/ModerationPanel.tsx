@@ -24,6 +24,7 @@ import { DistrictMap } from '../../components/DistrictMap/DistrictMap';
 import { FormDialog } from '../../components/form/FormDialog';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { showSuccess } from '../../components/toasts';
+import { joinDetails } from '../../utils/joinDetails';
 import { SharedPlaceBadge } from './SharedPlaceBadge';
 
 function DecisionButtons({ place }: { place: SharedPlaceRead }): ReactElement {
@@ -97,7 +98,7 @@ export function ModerationPanel({ sharedPlaceId, onClose }: Props): ReactElement
             selectedPinId={place.id}
           />
           <Text size="sm" c="dimmed">
-            {[place.address, place.isApproximate && t('approximate')].filter(Boolean).join(' · ')}
+            {joinDetails(place.address, place.isApproximate && t('approximate'))}
           </Text>
           {place.rejectionReason && (
             <Alert color="red" role="note" title={t('reason')}>

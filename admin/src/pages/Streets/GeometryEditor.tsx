@@ -2,15 +2,11 @@ import { Button, Group, Text } from '@mantine/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoAdd, IoArrowUndo, IoFlag, IoTrashOutline } from 'react-icons/io5';
-import { Polyline } from 'react-leaflet';
 
 import { DistrictMap } from '../../components/DistrictMap/DistrictMap';
 import type { MapPin, Position } from '../../components/DistrictMap/mapPin';
-import { getStreetLines } from '../../components/DistrictMap/StreetLayer';
 import { Section } from '../../components/Section';
 import { appendPosition, type Geometry, listPositions, removeLastPosition } from './geometryEdits';
-
-const LINE_STYLE = { color: 'var(--mantine-primary-color-filled)', weight: 7 };
 
 type Props = { geometry: Geometry; onChange: (geometry: Geometry) => void };
 
@@ -34,13 +30,13 @@ export function GeometryEditor({ geometry, onChange }: Props): ReactElement {
       <Text size="sm" c="dimmed">
         {t('map.hint')}
       </Text>
-      <DistrictMap label={t('map.title')} height={400} pins={endPins} onPickPosition={addPosition}>
-        <Polyline
-          positions={getStreetLines({ id: '', name: '', geometry })}
-          pathOptions={LINE_STYLE}
-          interactive={false}
-        />
-      </DistrictMap>
+      <DistrictMap
+        label={t('map.title')}
+        height={400}
+        pins={endPins}
+        highlightedGeometry={geometry}
+        onPickPosition={addPosition}
+      />
       <Group gap="xs">
         <Text role="status" size="sm" c="dimmed" flex={1}>
           {t('map.pointCount', { count: positions.length })}

@@ -39,7 +39,7 @@ export default defineTranslations('streets', en, {
   empty:
     'Z tohoto seznamu si obyvatelé vybírají svou ulici. Nahrajte ho ze souboru, nebo ulice přidejte zde.',
   name: 'Název',
-  renameHint: 'Po změně názvu si obyvatelé, kteří mají ulici uloženou, musí ulici vybrat znovu.',
+  renameHint: 'Kdo má ulici uloženou, musí si ji po přejmenování vybrat znovu.',
   geometryTypes: { MultiLineString: 'Zakreslena čarou', MultiPoint: 'Zakreslena adresními body' },
   withoutGeometry: 'Není v mapě',
   map: {

@@ -7,6 +7,7 @@ import { hasRole, useSession } from '../../api/session';
 import { Page } from '../../components/Page';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { useDistrictTime } from '../../hooks/useDistrictTime';
+import { joinDetails } from '../../utils/joinDetails';
 import { CallList } from '../Appointments/CallList';
 import { CountCards } from './CountCards';
 import { NextAppointments } from './NextAppointments';
@@ -24,7 +25,7 @@ export function TodayPage(): ReactElement {
   const date = formatPattern(getToday(), t('datePattern'));
 
   return (
-    <Page title={t('title')} subtitle={[district.name, date].filter(Boolean).join(' · ')}>
+    <Page title={t('title')} subtitle={joinDetails(district.name, date)}>
       <QueryBoundary query={todayQuery}>
         {(today) => (
           <>

@@ -1,7 +1,4 @@
-export function formatBookingCode(code: string): string {
-  return `${code.slice(0, 3)} ${code.slice(3)}`;
-}
-
+/** Joins the details that are present into one line. */
 export function joinDetails(...details: (string | false | null | undefined)[]): string {
   return details.filter(Boolean).join(' · ');
 }

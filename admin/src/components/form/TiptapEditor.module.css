@@ -30,4 +30,21 @@
   & :global(.ProseMirror) {
     min-height: 14rem;
   }
+
+  & :is(th, td) {
+    border: 1px solid var(--divider);
+    color: inherit;
+  }
+
+  & :is(th, td) > p:last-child {
+    margin-bottom: 0;
+  }
+
+  & :global(.selectedCell) {
+    background: var(--primary-container);
+  }
+
+  & img:global(.ProseMirror-selectednode) {
+    outline: 2px solid var(--primary);
+  }
 }
