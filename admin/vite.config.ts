@@ -6,6 +6,6 @@ const apiUrl = process.env.PUBLIC_BASE_URL ?? 'http://127.0.0.1:8000';
 
 export default defineConfig({
   plugins: [react()],
-  build: { chunkSizeWarningLimit: 1300 },
+  build: { chunkSizeWarningLimit: 1400 },
   server: { port: 5173, strictPort: true, proxy: { '/api/': apiUrl, '/media/': apiUrl } },
 });

@@ -74,7 +74,7 @@ test('a booking for a caller shows its code', async ({ signInAs }) => {
   await dialog.getByRole('button', { name: 'Book' }).click();
 
   const row = page.getByRole('listitem').filter({ hasText: '10:00 · Marie <script>' });
-  await expect(row).toContainText(/\w{3} \w{3} · ID cards · \+420602111222/);
+  await expect(row).toContainText(/\w{3} \w{3} · ID cards · \+420 602 111 222/);
 });
 
 test('a cancelled resident without e-mail is on the call list until contacted', async ({
@@ -90,7 +90,7 @@ test('a cancelled resident without e-mail is on the call list until contacted', 
   await page.getByRole('button', { name: 'Cancel: Jana Nováková' }).click();
   await page.getByLabel('Reason').fill('The clerk is ill.');
   await page.getByRole('button', { name: 'Cancel and notify' }).click();
-  await expect(page.getByRole('link', { name: '+420602111222' })).toBeVisible();
+  await expect(page.getByRole('link', { name: '+420 602 111 222' })).toBeVisible();
   await page.getByRole('button', { name: 'Mark contacted: Jana Nováková' }).click();
 
   await expect(page.getByRole('heading', { name: 'Call list' })).toBeHidden();

@@ -96,6 +96,22 @@ test('the export holds the reports that the search found', async ({
   expect(lines.slice(1)).toEqual([expect.stringContaining('A bench in Bělohorská')]);
 });
 
+test.describe('with a controlled clock', () => {
+  test.use({ reusesPage: false });
+
+  test('a new report appears in the open queue', async ({ runServerCommand, signInAs }) => {
+    const page = await signInAs('clerk');
+    await page.clock.install();
+    await page.getByRole('link', { name: 'Fault reports' }).click();
+    await expect(page.getByRole('heading', { name: 'No reports' })).toBeVisible();
+    await runServerCommand('create_report', REPORT);
+
+    await page.clock.fastForward('01:00');
+
+    await expect(page.getByRole('listitem').filter({ hasText: REPORT.description })).toBeVisible();
+  });
+});
+
 test('markup in a report is shown as text', async ({ runServerCommand, signInAs }) => {
   const description = '<script>throw new Error("executed")</script>';
   await runServerCommand('create_report', { ...REPORT, description });

@@ -2,17 +2,22 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 import type { StaffRole } from '../../admin/src/api/generated';
+import { createAdminPage, resetAdminPage } from './adminPage';
 import { startAdminServer } from './adminServer';
 import { test as base } from './fixtures';
 
 export const STAFF_PASSWORD = 'linden-hill-test';
 
 type AdminFixtures = {
-  /** Opens the back office in a new browser context, signed out. `goto` takes a path. */
+  /** Set it to false in a test that changes its page irreversibly, as `page.clock` does. */
+  reusesPage: boolean;
+  /** Returns a blank, signed-out page, whose `goto` takes a path. No two calls share cookies. */
   openAdminPage: () => Promise<Page>;
-  /** Opens `path` in a new browser context, signed in to a new account with `role`. */
+  /** Opens `path` in such a page, signed in to a new account with `role`. */
   signInAs: (role: StaffRole, path?: string) => Promise<Page>;
 };
+
+type AdminWorkerFixtures = { adminUrl: string; workerPage: Page };
 
 export async function submitSignIn(page: Page, email: string, password: string): Promise<void> {
   await page.getByLabel('E-mail').fill(email);
@@ -28,31 +33,43 @@ export async function findAxeViolations(page: Page): Promise<string[]> {
   return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
 }
 
-export const test = base.extend<AdminFixtures, { adminUrl: string }>({
+export const test = base.extend<AdminFixtures, AdminWorkerFixtures>({
+  reusesPage: [true, { option: true }],
+
   adminUrl: [
     async ({ server }, use) => {
       const adminServer = await startAdminServer(server.apiUrl);
       await use(adminServer.url);
       await adminServer.stopServer();
     },
-    { scope: 'worker', timeout: 120_000 },
+    { scope: 'worker' },
   ],
 
-  openAdminPage: async ({ browser, adminUrl }, use) => {
+  // A new browser context costs more CPU time than most tests do, so a worker keeps one.
+  workerPage: [
+    async ({ browser, adminUrl }, use, { project }) => {
+      const page = await createAdminPage(browser, adminUrl, project);
+      await use(page);
+      await page.context().close();
+    },
+    { scope: 'worker' },
+  ],
+
+  openAdminPage: async ({ browser, adminUrl, workerPage, reusesPage }, use, { project }) => {
     const pages: Page[] = [];
     const pageErrors: Error[] = [];
     await use(async () => {
-      const context = await browser.newContext({
-        baseURL: adminUrl,
-        viewport: { width: 1440, height: 900 },
-        reducedMotion: 'reduce',
-      });
-      const page = await context.newPage();
+      const page =
+        reusesPage && pages.length === 0
+          ? workerPage
+          : await createAdminPage(browser, adminUrl, project);
       page.on('pageerror', (error) => pageErrors.push(error));
       pages.push(page);
       return page;
     });
-    await Promise.all(pages.map((page) => page.context().close()));
+    for (const page of pages) {
+      await (page === workerPage ? resetAdminPage(page) : page.context().close());
+    }
     expect(pageErrors).toEqual([]);
   },
 
@@ -64,8 +81,11 @@ export const test = base.extend<AdminFixtures, { adminUrl: string }>({
       const account = { name: 'Jana Veselá', email, role, password: STAFF_PASSWORD };
       await runServerCommand('create_staff_member', account);
       const page = await openAdminPage();
+      await page.request.post('/api/v1/admin/auth/sign-in', {
+        data: { email, password: STAFF_PASSWORD },
+        failOnStatusCode: true,
+      });
       await page.goto(path);
-      await submitSignIn(page, email, STAFF_PASSWORD);
       await expect(page.getByRole('navigation', { name: 'Menu' })).toBeVisible();
       return page;
     });

@@ -1,4 +1,4 @@
-import { Button, Text } from '@mantine/core';
+import { Button, Text, type ButtonProps } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +7,12 @@ import { IoTrashOutline } from 'react-icons/io5';
 import { ConfirmDialog } from './ConfirmDialog';
 import { showSuccess } from './toasts';
 
-type Props = { name: string; onDelete: () => Promise<unknown> };
+type Props = Pick<ButtonProps, 'variant' | 'radius'> & {
+  name: string;
+  onDelete: () => Promise<unknown>;
+};
 
-export function DeleteButton({ name, onDelete }: Props): ReactElement {
+export function DeleteButton({ name, onDelete, ...buttonProps }: Props): ReactElement {
   const { t } = useTranslation();
   const [isOpen, { open, close }] = useDisclosure();
 
@@ -20,6 +23,7 @@ export function DeleteButton({ name, onDelete }: Props): ReactElement {
         color="red"
         leftSection={<IoTrashOutline aria-hidden />}
         onClick={open}
+        {...buttonProps}
       >
         {t('actions.delete')}
       </Button>

@@ -22,6 +22,7 @@
   min-width: 0;
   padding: var(--mantine-spacing-lg);
   overflow-y: auto;
+  outline: 0;
   border-left: 1px solid var(--divider);
   background: var(--card);
 }

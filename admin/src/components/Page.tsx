@@ -12,7 +12,7 @@ type Props = {
   subtitle?: string;
   backTo?: string;
   actions?: ReactNode;
-  /** The selected item's details, beside the content. */
+  /** A `DetailPanel`, beside the content. */
   panel?: ReactNode;
   children: ReactNode;
 };
@@ -48,11 +48,7 @@ export function Page({ title, subtitle, backTo, actions, panel, children }: Prop
         </Group>
         {children}
       </div>
-      {panel && (
-        <section className={classes.panel} aria-label={t('details')}>
-          {panel}
-        </section>
-      )}
+      {panel}
     </div>
   );
 }

@@ -15,7 +15,7 @@ export function RouteProblem({ kind }: { kind: keyof typeof ICONS }): ReactEleme
   const { t } = useTranslation();
 
   return (
-    <Page title={t('errors.title')}>
+    <Page title={t(`errors.pageTitles.${kind}`)}>
       <EmptyState
         icon={ICONS[kind]}
         tone="gray"

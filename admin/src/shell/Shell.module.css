@@ -19,14 +19,19 @@
   flex: 1;
   padding: 2px var(--mantine-spacing-sm) var(--mantine-spacing-sm);
   overflow-y: auto;
+  scroll-padding-block: 3rem;
   scrollbar-width: thin;
+  /* A shadow marks entries below the edge. The first layer covers it at the end of the list. */
+  background:
+    linear-gradient(transparent, var(--card) 50%) bottom / 100% 3rem no-repeat local,
+    linear-gradient(transparent, var(--divider)) bottom / 100% 1.25rem no-repeat scroll;
 }
 
 .link {
   display: flex;
   align-items: center;
   gap: 0.625rem;
-  min-height: 2.125rem;
+  min-height: 2rem;
   padding-inline: var(--mantine-spacing-sm);
   border-radius: 0.75rem;
   color: inherit;

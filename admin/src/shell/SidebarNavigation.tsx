@@ -1,21 +1,20 @@
 import { Text } from '@mantine/core';
 import { skipToken, useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NavLink } from 'react-router';
+import { NavLink, useLocation } from 'react-router';
 
+import { POLL_INTERVAL_MS } from '../api/polling';
 import { hasRole, useSession } from '../api/session';
 import { SIDEBAR_GROUPS, type Area } from './area';
 import classes from './Shell.module.css';
-
-const COUNT_POLL_INTERVAL_MS = 60_000;
 
 function SidebarLink({ area, onClick }: { area: Area; onClick: () => void }): ReactElement {
   const { t } = useTranslation(area.namespace);
   const { data: count } = useQuery({
     queryKey: ['sidebarCount', area.path],
     queryFn: area.fetchCount ?? skipToken,
-    refetchInterval: COUNT_POLL_INTERVAL_MS,
+    refetchInterval: POLL_INTERVAL_MS,
   });
 
   return (
@@ -39,6 +38,13 @@ export function SidebarNavigation({ areas, onNavigate }: Props): ReactElement {
   const { t } = useTranslation('shell');
   const { account } = useSession();
   const permittedAreas = areas.filter((area) => hasRole(account, area.roles));
+  const areaPath = useLocation().pathname.split('/')[1];
+  const navigationRef = useRef<HTMLElement>(null);
+
+  // An administrator's menu is taller than a laptop's screen.
+  useEffect(() => {
+    navigationRef.current?.querySelector('[aria-current]')?.scrollIntoView({ block: 'nearest' });
+  }, [areaPath]);
 
   function renderLinks(group: Area['group']): ReactElement[] {
     return permittedAreas
@@ -47,7 +53,7 @@ export function SidebarNavigation({ areas, onNavigate }: Props): ReactElement {
   }
 
   return (
-    <nav className={classes.navigation} aria-label={t('menu')}>
+    <nav ref={navigationRef} className={classes.navigation} aria-label={t('menu')}>
       {renderLinks(undefined)}
       {SIDEBAR_GROUPS.filter((group) => permittedAreas.some((area) => area.group === group)).map(
         (group) => (

@@ -72,8 +72,10 @@ svg {
 }
 
 .mantine-Switch-input:not(:checked) + .mantine-Switch-track {
-  --switch-bg: var(--foreground-muted);
-  --switch-thumb-bg: var(--card);
+  --switch-bg: var(--card-inset);
+  --switch-thumb-bg: var(--foreground-muted);
+
+  box-shadow: inset 0 0 0 1px var(--foreground-muted);
 }
 
 .mantine-Modal-title {

@@ -3,6 +3,7 @@ import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/rea
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { POLL_INTERVAL_MS } from '../../api/polling';
 import { QueryBoundary } from '../QueryBoundary';
 import { RowList } from './ListRow';
 
@@ -26,6 +27,7 @@ export function PagedList<Item extends { id: string | number }>(props: Props<Ite
     getNextPageParam: (lastPage) => lastPage.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.items),
     placeholderData: keepPreviousData,
+    refetchInterval: POLL_INTERVAL_MS,
   });
 
   return (

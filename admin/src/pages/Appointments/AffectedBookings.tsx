@@ -10,6 +10,7 @@ import { ErrorAlert } from '../../components/ErrorAlert';
 import type { FormFields } from '../../components/form/useSchemaForm';
 import { Section } from '../../components/Section';
 import { useDistrictTime } from '../../hooks/useDistrictTime';
+import { formatContact } from '../../utils/formatContact';
 
 const FIELD = 'cancelAppointmentIds';
 const DEBOUNCE_MS = 300;
@@ -56,7 +57,7 @@ function AffectedList({
             formatDateTime(start),
             name,
             counter.name,
-            contact,
+            formatContact(contact),
           ]),
         }}
       />

@@ -12,6 +12,7 @@ import { FormDialog } from '../../components/form/FormDialog';
 import { ListRow } from '../../components/list/ListRow';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useDistrictTime } from '../../hooks/useDistrictTime';
+import { formatContact } from '../../utils/formatContact';
 import { joinDetails } from '../../utils/joinDetails';
 import { formatBookingCode } from './formatBookingCode';
 
@@ -79,7 +80,8 @@ function BookedActions({ appointment }: Props): ReactElement {
 export function AppointmentRow({
   appointment,
   showsDay,
-}: Props & { showsDay?: boolean }): ReactElement {
+  showsCounter,
+}: Props & { showsDay?: boolean; showsCounter?: boolean }): ReactElement {
   const { t } = useTranslation('appointments');
   const { formatDateTime, formatTime } = useDistrictTime();
   const { code, name, contact, matter, counter, start, status, cancellationReason } = appointment;
@@ -91,8 +93,8 @@ export function AppointmentRow({
       title={joinDetails(showsDay ? formatDateTime(start) : formatTime(start), name || t('erased'))}
       subtitle={joinDetails(
         formatBookingCode(code),
-        showsDay && counter.name,
-        contact,
+        showsCounter && counter.name,
+        formatContact(contact),
         cancellationReason ?? matter,
       )}
     >

@@ -43,7 +43,9 @@ export function AppointmentsPage(): ReactElement {
         <PagedList
           queryKey={['appointments', query]}
           fetchPage={(cursor) => searchAppointments({ query: { query, cursor } })}
-          renderRow={(appointment) => <AppointmentRow appointment={appointment} showsDay />}
+          renderRow={(appointment) => (
+            <AppointmentRow appointment={appointment} showsDay showsCounter />
+          )}
           emptyState={
             <EmptyState
               icon={IoSearch}

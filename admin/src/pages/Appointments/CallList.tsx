@@ -9,9 +9,11 @@ import {
   listCallListOptions,
   markAppointmentContactedMutation,
 } from '../../api/generated/@tanstack/react-query.gen';
+import { POLL_INTERVAL_MS } from '../../api/polling';
 import { ErrorAlert } from '../../components/ErrorAlert';
 import { ListRow, RowList } from '../../components/list/ListRow';
 import { useDistrictTime } from '../../hooks/useDistrictTime';
+import { formatContact } from '../../utils/formatContact';
 import { joinDetails } from '../../utils/joinDetails';
 
 function CallRow({ appointment }: { appointment: AdminAppointmentRead }): ReactElement {
@@ -27,8 +29,8 @@ function CallRow({ appointment }: { appointment: AdminAppointmentRead }): ReactE
       title={name}
       subtitle={joinDetails(formatDateTime(start), counter.name, cancellationReason)}
     >
-      <Anchor href={`tel:${contact}`} fw={500}>
-        {contact}
+      <Anchor href={`tel:${contact}`} fw={500} px="xs">
+        {formatContact(contact)}
       </Anchor>
       <Button
         variant="light"
@@ -45,7 +47,7 @@ function CallRow({ appointment }: { appointment: AdminAppointmentRead }): ReactE
 /** Residents whose booking the office cancelled and who left no e-mail. Hidden while empty. */
 export function CallList(): ReactElement {
   const { t } = useTranslation('appointments');
-  const { data, error } = useQuery(listCallListOptions());
+  const { data, error } = useQuery({ ...listCallListOptions(), refetchInterval: POLL_INTERVAL_MS });
   if (!data?.items.length) return <ErrorAlert error={error} />;
 
   return (

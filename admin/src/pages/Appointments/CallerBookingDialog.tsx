@@ -43,7 +43,7 @@ function SlotFields({ form }: { form: UseFormReturnType<BookingValues> }): React
           disabled={!day}
           data={freeDays.map((freeDay) => ({
             value: freeDay.day,
-            label: formatPattern(freeDay.day, 'EEE d MMM'),
+            label: formatPattern(freeDay.day, t('booking.dayPattern')),
           }))}
           value={day}
           onChange={(event) => {

@@ -14,13 +14,11 @@ import { DateTimeInput } from '../../components/form/DateTimeInput';
 import { EditPage } from '../../components/form/EditPage';
 import { pickSchemaFields } from '../../components/form/formValues';
 import { Section } from '../../components/Section';
-import { useDistrictTime } from '../../hooks/useDistrictTime';
 import { AffectedBookings } from './AffectedBookings';
 import { toCounterOption, useCounters } from './useCounters';
 
 export function ClosureEditPage(): ReactElement {
   const { t } = useTranslation('appointments');
-  const { getToday, toInstant } = useDistrictTime();
   const counters = useCounters();
 
   return (
@@ -32,8 +30,8 @@ export function ClosureEditPage(): ReactElement {
       deleteItem={deleteClosure}
       defaultValues={{
         counterId: null,
-        startsAt: toInstant(`${getToday()}T00:00`),
-        endsAt: toInstant(`${getToday()}T23:59`),
+        startsAt: '',
+        endsAt: '',
         reason: '',
         cancelAppointmentIds: [],
       }}
@@ -67,11 +65,13 @@ export function ClosureEditPage(): ReactElement {
                 {...form.getInputProps('reason')}
               />
             </Section>
-            <AffectedBookings
-              form={form}
-              change={{ counterId: counterId || null, startsAt, endsAt }}
-              fetchPreview={(body) => previewClosure({ body })}
-            />
+            {startsAt && endsAt && (
+              <AffectedBookings
+                form={form}
+                change={{ counterId: counterId || null, startsAt, endsAt }}
+                fetchPreview={(body) => previewClosure({ body })}
+              />
+            )}
           </>
         );
       }}

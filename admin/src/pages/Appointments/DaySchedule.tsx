@@ -8,6 +8,7 @@ import * as z from 'zod';
 
 import type { AdminAppointmentRead, CounterSummary } from '../../api/generated';
 import { listDayAppointmentsOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { POLL_INTERVAL_MS } from '../../api/polling';
 import { EmptyState } from '../../components/EmptyState';
 import { FilterChips } from '../../components/list/FilterChips';
 import { RowList } from '../../components/list/ListRow';
@@ -17,16 +18,11 @@ import { useSearchParameter } from '../../hooks/useSearchParameter';
 import { AppointmentRow } from './AppointmentRow';
 import { toCounterOption, useCounters } from './useCounters';
 
-const REFRESH_INTERVAL_MS = 30_000;
 const zDay = z.iso.date().refine((day) => day >= '1900' && day < '2200');
 
-function DayPicker({
-  day,
-  onChange,
-}: {
-  day: string;
-  onChange: (day: string) => void;
-}): ReactElement {
+type DayProps = { day: string; onChange: (day: string) => void };
+
+function DayPicker({ day, onChange }: DayProps): ReactElement {
   const { t } = useTranslation('appointments');
   const { formatPattern, getToday } = useDistrictTime();
   const shiftDay = (dayCount: number): void =>
@@ -65,13 +61,7 @@ function DayPicker({
   );
 }
 
-function DayInput({
-  day,
-  onChange,
-}: {
-  day: string;
-  onChange: (day: string) => void;
-}): ReactElement {
+function DayInput({ day, onChange }: DayProps): ReactElement {
   const { t } = useTranslation('appointments');
   // A half-typed date stays in the input until it is valid.
   const [typedDay, setTypedDay] = useState<string>();
@@ -137,7 +127,7 @@ export function DaySchedule(): ReactElement {
   const appointmentsQuery = useQuery({
     ...listDayAppointmentsOptions({ query: { day } }),
     select: ({ items }) => items.filter((item) => !counterId || item.counterId === counterId),
-    refetchInterval: REFRESH_INTERVAL_MS,
+    refetchInterval: POLL_INTERVAL_MS,
     placeholderData: keepPreviousData,
   });
 

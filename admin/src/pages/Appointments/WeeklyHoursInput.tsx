@@ -27,12 +27,12 @@ export function WeeklyHoursInput({ form }: { form: FormFields }): ReactElement {
 
     return (
       <Group key={weekday} role="group" aria-label={day} gap="xs" mih={36} wrap="nowrap">
-        <Text w={92} flex="none" fw={500} tt="capitalize">
+        <Text w={100} flex="none" fw={500} tt="capitalize">
           {day}
         </Text>
         <Group gap="xs" flex={1}>
           {indexes.map((index) => (
-            <Group key={index} gap={4} wrap="nowrap" align="baseline">
+            <Group key={index} gap={4} wrap="nowrap">
               <TextInput
                 type="time"
                 aria-label={t('hours.opensAt', { day })}

@@ -34,6 +34,7 @@ const en = {
     title: 'Book for a caller',
     submit: 'Book',
     success: 'Booked. Read the booking code to the caller.',
+    dayPattern: 'EEE d MMM',
     noSlots: 'No free times',
   },
   cancellation: {
@@ -147,6 +148,7 @@ export default defineTranslations('appointments', en, {
     title: 'Objednat volajícího',
     submit: 'Objednat',
     success: 'Objednáno. Nadiktujte volajícímu kód rezervace.',
+    dayPattern: 'EEEEEE d. M.',
     noSlots: 'Žádný volný termín',
   },
   cancellation: {

@@ -11,6 +11,8 @@ import { ListRow } from '../../components/list/ListRow';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useDistrictTime } from '../../hooks/useDistrictTime';
 import { useSearchParameter } from '../../hooks/useSearchParameter';
+import { joinDetails } from '../../utils/joinDetails';
+import { useFieldList } from './fields/useFieldList';
 
 const ACTION_STYLES = {
   created: { icon: IoAddCircle, tone: 'green' },
@@ -22,13 +24,14 @@ const ACTION_STYLES = {
 function AuditRow({ entry }: { entry: AuditEntryRead }): ReactElement {
   const { t } = useTranslation('audit');
   const { formatDateTime } = useDistrictTime();
+  const listFields = useFieldList();
   const recordKind = t(`tables.${entry.tableName}`, { defaultValue: entry.tableName });
 
   return (
     <ListRow
       {...ACTION_STYLES[entry.action]}
-      title={[recordKind, entry.label].filter(Boolean).join(' · ')}
-      subtitle={[entry.staffName, entry.changedFields.join(', ')].filter(Boolean).join(' · ')}
+      title={joinDetails(recordKind, entry.label)}
+      subtitle={joinDetails(entry.staffName, listFields(entry.changedFields))}
     >
       <Text size="sm" c="dimmed">
         {formatDateTime(entry.createdAt)}

@@ -1,10 +1,11 @@
-import { Box, CloseButton, Group, SimpleGrid, Stack, Text, Title } from '@mantine/core';
+import { Box, SimpleGrid, Stack, Text, Title } from '@mantine/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoTime } from 'react-icons/io5';
 
 import { type ImportRunRead, listImportRuns } from '../../api/generated';
 import { zKindName } from '../../api/generated/zod.gen';
+import { DetailPanel, PanelHeader } from '../../components/DetailPanel';
 import { EmptyState } from '../../components/EmptyState';
 import { APPEARANCE_BY_KIND } from '../../components/imports/appearance';
 import { SummaryBadges, SummaryDetails } from '../../components/imports/ImportSummary';
@@ -16,7 +17,7 @@ import { useDistrictTime } from '../../hooks/useDistrictTime';
 const KIND_COLUMNS = [zKindName.options.slice(0, 5), zKindName.options.slice(5)];
 
 export function ImportsPage(): ReactElement {
-  const { t } = useTranslation(['imports', 'importResults', 'common']);
+  const { t } = useTranslation(['imports', 'importResults']);
   const { formatDateTime } = useDistrictTime();
   const [selectedRun, setSelectedRun] = useState<ImportRunRead>();
 
@@ -26,25 +27,18 @@ export function ImportsPage(): ReactElement {
   }
 
   const panel = selectedRun && (
-    <Stack gap="sm">
-      <Group justify="space-between" wrap="nowrap">
-        <Title order={2} style={{ overflowWrap: 'anywhere' }}>
-          {selectedRun.fileName}
-        </Title>
-        <CloseButton
-          size="lg"
-          aria-label={t('common:actions.close')}
-          onClick={() => setSelectedRun(undefined)}
-        />
-      </Group>
-      <Text size="sm" c="dimmed">
-        {describeRun(selectedRun)}
-      </Text>
-      <Text size="sm" c="dimmed">
-        {t('mapping.source')}: {selectedRun.source}
-      </Text>
-      <SummaryDetails summary={selectedRun.summary} />
-    </Stack>
+    <DetailPanel key={selectedRun.id}>
+      <Stack gap="sm">
+        <PanelHeader title={selectedRun.fileName} onClose={() => setSelectedRun(undefined)} />
+        <Text size="sm" c="dimmed">
+          {describeRun(selectedRun)}
+        </Text>
+        <Text size="sm" c="dimmed">
+          {t('mapping.source')}: {selectedRun.source}
+        </Text>
+        <SummaryDetails summary={selectedRun.summary} />
+      </Stack>
+    </DetailPanel>
   );
 
   return (

@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listReportPinsOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { POLL_INTERVAL_MS } from '../../api/polling';
 import { DistrictMap } from '../../components/DistrictMap/DistrictMap';
 import { CATEGORY_APPEARANCES } from './appearance';
 import type { ReportFilter } from './useReportFilter';
@@ -14,6 +15,7 @@ export function QueueMap({ filter, selectedId, onSelect }: Props): ReactElement 
   const { data } = useQuery({
     ...listReportPinsOptions({ query: filter }),
     placeholderData: keepPreviousData,
+    refetchInterval: POLL_INTERVAL_MS,
   });
   const pins = useMemo(
     () =>

@@ -10,6 +10,7 @@ import {
   listAdminDepartmentsOptions,
 } from '../../api/generated/@tanstack/react-query.gen';
 import { zReportCategory, zReportQueue } from '../../api/generated/zod.gen';
+import { POLL_INTERVAL_MS } from '../../api/polling';
 import { FilterChips } from '../../components/list/FilterChips';
 import type { ReportFilter } from './useReportFilter';
 
@@ -68,7 +69,7 @@ function FilterPopover({ filter, onChange }: FilterProps): ReactElement {
 export function QueueToolbar(props: FilterProps & { onSelectSpam: () => void }): ReactElement {
   const { filter, onChange, onSelectSpam } = props;
   const { t } = useTranslation('reports');
-  const counts = useQuery(getReportCountsOptions()).data;
+  const counts = useQuery({ ...getReportCountsOptions(), refetchInterval: POLL_INTERVAL_MS }).data;
   const countsByQueue = { ...counts, in_progress: counts?.inProgress, closed: undefined };
 
   return (

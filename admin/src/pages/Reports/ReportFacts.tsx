@@ -11,6 +11,7 @@ import {
 } from 'react-icons/io5';
 
 import type { AdminReport } from '../../api/generated';
+import { formatContact } from '../../utils/formatContact';
 import { joinDetails } from '../../utils/joinDetails';
 
 type FactProps = { icon: IconType; children: ReactNode };
@@ -33,7 +34,7 @@ function ContactRow({ contact }: { contact: string }): ReactElement {
   return (
     <FactRow icon={isEmailAddress ? IoMailOutline : IoCallOutline}>
       <Anchor inherit href={isEmailAddress ? mailUrl : `tel:${contact}`}>
-        {contact}
+        {formatContact(contact)}
       </Anchor>
     </FactRow>
   );

@@ -1,10 +1,11 @@
-import { Anchor, Group, Image, SimpleGrid, Stack, Text, Title } from '@mantine/core';
+import { Anchor, Image, SimpleGrid, Stack, Text } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AdminReport } from '../../api/generated';
 import { getAdminReportOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { PanelHeader } from '../../components/DetailPanel';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { MergeControls } from './MergeControls';
 import { ReplyForm } from './ReplyForm';
@@ -48,12 +49,7 @@ export function ReportPanel({ reportId, note, onNoteChange, onSelectReport }: Pr
     <QueryBoundary query={reportQuery}>
       {(report) => (
         <Stack gap="sm">
-          <Group justify="space-between">
-            <Title order={2} fz="xl">
-              {report.id}
-            </Title>
-            <ReportStatusBadge status={report.status} />
-          </Group>
+          <PanelHeader title={report.id} badge={<ReportStatusBadge status={report.status} />} />
           {report.photoUrls.length > 0 && <ReportPhotos report={report} />}
           <Text size="lg" lh={1.4} style={{ whiteSpace: 'pre-line', overflowWrap: 'anywhere' }}>
             {report.description}

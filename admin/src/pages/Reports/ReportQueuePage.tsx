@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IoDownloadOutline } from 'react-icons/io5';
 
 import { listAdminReports, type QueuedReport } from '../../api/generated';
+import { DetailPanel } from '../../components/DetailPanel';
 import { UnsavedChangesGuard } from '../../components/form/UnsavedChangesGuard';
 import { PagedList } from '../../components/list/PagedList';
 import { SearchField } from '../../components/list/SearchField';
@@ -24,7 +25,7 @@ function isRejectable({ status, mergedIntoId }: QueuedReport): boolean {
 export function ReportQueuePage(): ReactElement {
   const { t, i18n } = useTranslation('reports');
   const [filter, changeFilter] = useReportFilter();
-  const [selectedId, selectReport] = useSelectedReport(filter);
+  const { selectedId, isSelectedByUser, selectReport } = useSelectedReport(filter);
   // Held here, so that looking at another report does not discard a typed note.
   const [notesById, setNotesById] = useState<Record<string, string>>({});
   // `null` while the list shows no checkboxes.
@@ -69,13 +70,14 @@ export function ReportQueuePage(): ReactElement {
       }
       panel={
         selectedId && (
-          <ReportPanel
-            key={selectedId}
-            reportId={selectedId}
-            note={notesById[selectedId] ?? ''}
-            onNoteChange={(note) => setNotesById((notes) => ({ ...notes, [selectedId]: note }))}
-            onSelectReport={selectReport}
-          />
+          <DetailPanel key={selectedId} autoFocus={isSelectedByUser}>
+            <ReportPanel
+              reportId={selectedId}
+              note={notesById[selectedId] ?? ''}
+              onNoteChange={(note) => setNotesById((notes) => ({ ...notes, [selectedId]: note }))}
+              onSelectReport={selectReport}
+            />
+          </DetailPanel>
         )
       }
     >

@@ -1,14 +1,4 @@
-import {
-  Alert,
-  Button,
-  CloseButton,
-  Group,
-  Image,
-  Stack,
-  Text,
-  Textarea,
-  Title,
-} from '@mantine/core';
+import { Alert, Button, Image, Stack, Text, Textarea } from '@mantine/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +10,7 @@ import {
   getAdminSharedPlaceOptions,
 } from '../../api/generated/@tanstack/react-query.gen';
 import { zSharedPlaceRejection } from '../../api/generated/zod.gen';
+import { PanelHeader } from '../../components/DetailPanel';
 import { DistrictMap } from '../../components/DistrictMap/DistrictMap';
 import { FormDialog } from '../../components/form/FormDialog';
 import { QueryBoundary } from '../../components/QueryBoundary';
@@ -39,12 +30,17 @@ function DecisionButtons({ place }: { place: SharedPlaceRead }): ReactElement {
   return (
     <Stack gap="xs">
       {place.status !== 'approved' && (
-        <Button size="md" loading={approval.isPending} onClick={() => approval.mutate({ path })}>
+        <Button
+          size="md"
+          radius="md"
+          loading={approval.isPending}
+          onClick={() => approval.mutate({ path })}
+        >
           {t('approve')}
         </Button>
       )}
       {place.status !== 'rejected' && (
-        <Button size="md" variant="light" color="red" onClick={() => setIsRejecting(true)}>
+        <Button variant="subtle" color="red" radius="md" onClick={() => setIsRejecting(true)}>
           {t(place.status === 'approved' ? 'withdraw' : 'reject')}
         </Button>
       )}
@@ -82,15 +78,15 @@ export function ModerationPanel({ sharedPlaceId, onClose }: Props): ReactElement
     <QueryBoundary query={placeQuery}>
       {(place) => (
         <Stack gap="sm">
-          <Group gap="xs" wrap="nowrap" align="flex-start">
-            <Title order={2} flex={1} miw={0}>
-              {place.name}
-            </Title>
-            <SharedPlaceBadge status={place.status} />
-            <CloseButton aria-label={t('close')} onClick={onClose} />
-          </Group>
-          {place.photoUrl && <Image src={place.photoUrl} alt={t('photo')} radius="lg" />}
-          <Text style={{ whiteSpace: 'pre-line' }}>{place.description}</Text>
+          <PanelHeader
+            title={place.name}
+            badge={<SharedPlaceBadge status={place.status} />}
+            onClose={onClose}
+          />
+          {place.photoUrl && <Image src={place.photoUrl} alt={t('photo')} radius="md" />}
+          <Text size="lg" lh={1.4} style={{ whiteSpace: 'pre-line' }}>
+            {place.description}
+          </Text>
           <DistrictMap
             label={t('map')}
             height={190}

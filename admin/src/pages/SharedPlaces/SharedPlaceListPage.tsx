@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IoStar } from 'react-icons/io5';
 
 import { listAdminSharedPlaces } from '../../api/generated';
+import { DetailPanel } from '../../components/DetailPanel';
 import { FilterChips } from '../../components/list/FilterChips';
 import { ListPage } from '../../components/list/ListPage';
 import { ListRow } from '../../components/list/ListRow';
@@ -51,11 +52,9 @@ export function SharedPlaceListPage(): ReactElement {
       )}
       panel={
         selectedId && (
-          <ModerationPanel
-            key={selectedId}
-            sharedPlaceId={selectedId}
-            onClose={() => setSelectedId(undefined)}
-          />
+          <DetailPanel key={selectedId}>
+            <ModerationPanel sharedPlaceId={selectedId} onClose={() => setSelectedId(undefined)} />
+          </DetailPanel>
         )
       }
     />

@@ -2,7 +2,7 @@ import { defineTranslations } from '../../i18n/translations';
 
 const en = {
   title: 'Life situations',
-  create: 'Add a guide',
+  create: 'Add guide',
   empty: 'A guide takes residents through one matter, such as moving or registering a dog.',
   stepCount_one: '{{count}} step',
   stepCount_other: '{{count}} steps',

@@ -1,4 +1,4 @@
-import { Button, CloseButton, Group, Stack, Text, Title } from '@mantine/core';
+import { Button, Stack, Text } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,10 @@ import { IoMailOutline } from 'react-icons/io5';
 import { deleteSuggestion, type AdminSuggestionRead } from '../../api/generated';
 import { updateSuggestionStatusMutation } from '../../api/generated/@tanstack/react-query.gen';
 import { DeleteButton } from '../../components/DeleteButton';
+import { PanelHeader } from '../../components/DetailPanel';
 import { useDistrictTime } from '../../hooks/useDistrictTime';
+import { joinDetails } from '../../utils/joinDetails';
+import { SuggestionBadge } from './SuggestionBadge';
 
 const EXCERPT_LENGTH = 40;
 
@@ -18,7 +21,7 @@ type Props = {
 };
 
 export function SuggestionPanel({ suggestion, onChange, onClose }: Props): ReactElement {
-  const { t } = useTranslation(['suggestions', 'common']);
+  const { t } = useTranslation('suggestions');
   const { formatDateTime } = useDistrictTime();
   const statusMutation = useMutation(updateSuggestionStatusMutation());
   const { id, text, email } = suggestion;
@@ -32,23 +35,22 @@ export function SuggestionPanel({ suggestion, onChange, onClose }: Props): React
   }
 
   return (
-    <Stack>
-      <Group justify="space-between" align="flex-start">
-        <div>
-          <Title order={2}>{t('suggestion')}</Title>
-          <Text size="sm" c="dimmed">
-            {formatDateTime(suggestion.createdAt)}
-          </Text>
-        </div>
-        {/* The panel follows the whole list in tab order, so it takes the focus when it opens. */}
-        <CloseButton size="lg" aria-label={t('common:actions.close')} autoFocus onClick={onClose} />
-      </Group>
-      <Text style={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>{text}</Text>
+    <Stack gap="sm">
+      <PanelHeader
+        title={t('suggestion')}
+        badge={<SuggestionBadge status={suggestion.status} />}
+        onClose={onClose}
+      />
+      <Text size="lg" lh={1.4} style={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>
+        {text}
+      </Text>
       <Text size="sm" c="dimmed">
-        {email ?? t('noEmail')}
+        {joinDetails(formatDateTime(suggestion.createdAt), email ?? t('noEmail'))}
       </Text>
       <Stack gap="xs">
         <Button
+          size="md"
+          radius="md"
           variant={isNew ? 'filled' : 'light'}
           loading={statusMutation.isPending}
           onClick={toggleStatus}
@@ -59,6 +61,8 @@ export function SuggestionPanel({ suggestion, onChange, onClose }: Props): React
           <Button
             component="a"
             href={`mailto:${encodeURIComponent(email)}?subject=${encodeURIComponent(t('replySubject'))}`}
+            size="md"
+            radius="md"
             variant="light"
             leftSection={<IoMailOutline aria-hidden />}
           >
@@ -66,6 +70,8 @@ export function SuggestionPanel({ suggestion, onChange, onClose }: Props): React
           </Button>
         )}
         <DeleteButton
+          variant="subtle"
+          radius="md"
           name={text.length > EXCERPT_LENGTH ? `${text.slice(0, EXCERPT_LENGTH)}…` : text}
           onDelete={() => deleteSuggestion({ path: { id } }).then(onClose)}
         />

@@ -1,21 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IoBulb, IoCheckmarkCircle, IoMailUnread } from 'react-icons/io5';
+import { IoBulb } from 'react-icons/io5';
 
 import { listAdminSuggestions, type AdminSuggestionRead } from '../../api/generated';
 import { zSuggestionStatus } from '../../api/generated/zod.gen';
+import { DetailPanel } from '../../components/DetailPanel';
 import { FilterChips } from '../../components/list/FilterChips';
 import { ListPage } from '../../components/list/ListPage';
 import { ListRow } from '../../components/list/ListRow';
-import { StatusBadge } from '../../components/StatusBadge';
 import { useDistrictTime } from '../../hooks/useDistrictTime';
 import { useSearchParameter } from '../../hooks/useSearchParameter';
+import { SuggestionBadge } from './SuggestionBadge';
 import { SuggestionPanel } from './SuggestionPanel';
-
-const BADGE_STYLES = {
-  new: { tone: 'blue', icon: IoMailUnread },
-  handled: { tone: 'green', icon: IoCheckmarkCircle },
-} as const;
 
 export function SuggestionsPage(): ReactElement {
   const { t } = useTranslation(['suggestions', 'common']);
@@ -50,20 +46,18 @@ export function SuggestionsPage(): ReactElement {
           isSelected={suggestion.id === selectedSuggestion?.id}
           onClick={() => setSelectedSuggestion(suggestion)}
         >
-          <StatusBadge
-            label={t(`statuses.${suggestion.status}`)}
-            {...BADGE_STYLES[suggestion.status]}
-          />
+          <SuggestionBadge status={suggestion.status} />
         </ListRow>
       )}
       panel={
         selectedSuggestion && (
-          <SuggestionPanel
-            key={selectedSuggestion.id}
-            suggestion={selectedSuggestion}
-            onChange={setSelectedSuggestion}
-            onClose={() => setSelectedSuggestion(undefined)}
-          />
+          <DetailPanel key={selectedSuggestion.id}>
+            <SuggestionPanel
+              suggestion={selectedSuggestion}
+              onChange={setSelectedSuggestion}
+              onClose={() => setSelectedSuggestion(undefined)}
+            />
+          </DetailPanel>
         )
       }
     />

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 
 import { listDayAppointmentsOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { POLL_INTERVAL_MS } from '../../api/polling';
 import { RowList } from '../../components/list/ListRow';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { useDistrictTime } from '../../hooks/useDistrictTime';
 import { AppointmentRow } from '../Appointments/AppointmentRow';
 
 const MAX_ROW_COUNT = 5;
-const POLL_INTERVAL_MS = 60_000;
 
 export function NextAppointments(): ReactElement {
   const { t } = useTranslation('today');
@@ -42,7 +42,7 @@ export function NextAppointments(): ReactElement {
           ) : (
             <RowList>
               {appointments.map((appointment) => (
-                <AppointmentRow key={appointment.id} appointment={appointment} />
+                <AppointmentRow key={appointment.id} appointment={appointment} showsCounter />
               ))}
             </RowList>
           )

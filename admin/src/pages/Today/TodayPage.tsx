@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getTodayOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { POLL_INTERVAL_MS } from '../../api/polling';
 import { hasRole, useSession } from '../../api/session';
 import { Page } from '../../components/Page';
 import { QueryBoundary } from '../../components/QueryBoundary';
@@ -13,8 +14,6 @@ import { CountCards } from './CountCards';
 import { NextAppointments } from './NextAppointments';
 import { ReportCharts } from './ReportCharts';
 import { Warnings } from './Warnings';
-
-const POLL_INTERVAL_MS = 60_000;
 
 export function TodayPage(): ReactElement {
   const { t } = useTranslation('today');
