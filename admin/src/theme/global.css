@@ -15,17 +15,20 @@ svg {
 .mantine-Input-wrapper[data-variant='default'] {
   --input-bg: var(--card-inset);
   --input-bd: transparent;
+  --input-disabled-bg: var(--card-inset);
+  --field-focus-color: var(--primary);
   --input-color: var(--foreground);
   --input-fz: var(--mantine-font-size-md);
   --input-padding: 0.875rem;
 
   &[data-error] {
     --input-bd: var(--error);
+    --field-focus-color: var(--error);
   }
 
   &:focus-within > .mantine-Input-input {
-    border-color: var(--primary);
-    box-shadow: 0 0 0 1px var(--primary);
+    border-color: var(--field-focus-color);
+    box-shadow: 0 0 0 1px var(--field-focus-color);
   }
 }
 
@@ -65,6 +68,10 @@ svg {
 
 .mantine-Input-wrapper ~ :is(.mantine-InputWrapper-description, .mantine-InputWrapper-error) {
   padding-inline: 0.9375rem;
+}
+
+:is(.mantine-Checkbox-input, .mantine-Radio-radio):not(:checked, :disabled, [data-error]) {
+  border-color: var(--foreground-muted);
 }
 
 .mantine-Switch-input:checked + .mantine-Switch-track {

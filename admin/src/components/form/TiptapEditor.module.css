@@ -31,6 +31,10 @@
     min-height: 14rem;
   }
 
+  & table {
+    margin-bottom: var(--mantine-spacing-md);
+  }
+
   & :is(th, td) {
     border: 1px solid var(--divider);
     color: inherit;

@@ -1,4 +1,5 @@
 .list {
+  container-type: inline-size;
   margin: 0;
   padding: 0;
   overflow: hidden;
@@ -56,5 +57,20 @@
   & :is(a, button, input) {
     position: relative;
     z-index: 1;
+  }
+}
+
+/* In a narrow list, the end of the row moves below the text, which would be cut to a few letters. */
+@container (width < 30rem) {
+  .row {
+    flex-wrap: wrap;
+    row-gap: var(--mantine-spacing-xs);
+  }
+
+  .accessory:last-child:not(:has(> svg:only-child)) {
+    flex-basis: 100%;
+    justify-content: flex-start;
+    max-width: none;
+    padding-left: calc(44px + var(--mantine-spacing-sm));
   }
 }

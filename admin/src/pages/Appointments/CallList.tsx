@@ -29,7 +29,7 @@ function CallRow({ appointment }: { appointment: AdminAppointmentRead }): ReactE
       title={name}
       subtitle={joinDetails(formatDateTime(start), counter.name, cancellationReason)}
     >
-      <Anchor href={`tel:${contact}`} fw={500} px="xs">
+      <Anchor href={`tel:${contact}`} fw={500} pr="xs">
         {formatContact(contact)}
       </Anchor>
       <Button

@@ -48,7 +48,7 @@ function DayPicker({ day, onChange }: DayProps): ReactElement {
       >
         <IoChevronForward aria-hidden />
       </ActionIcon>
-      <Title order={2} fz="xl" flex={1} ml={4} aria-live="polite">
+      <Title order={2} fz="xl" flex="1 1 12rem" ml={4} aria-live="polite">
         {formatPattern(day, 'PPPP')}
       </Title>
       {day !== getToday() && (

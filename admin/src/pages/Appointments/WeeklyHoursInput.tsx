@@ -26,11 +26,11 @@ export function WeeklyHoursInput({ form }: { form: FormFields }): ReactElement {
     const newPeriod = { weekday, ...(indexes.length === 0 ? MORNING : AFTERNOON) };
 
     return (
-      <Group key={weekday} role="group" aria-label={day} gap="xs" mih={36} wrap="nowrap">
+      <Group key={weekday} role="group" aria-label={day} gap="xs" mih={36} justify="space-between">
         <Text w={100} flex="none" fw={500} tt="capitalize">
           {day}
         </Text>
-        <Group gap="xs" flex={1}>
+        <Group gap="xs" flex={1} miw="min-content">
           {indexes.map((index) => (
             <Group key={index} gap={4} wrap="nowrap">
               <TextInput

@@ -161,7 +161,7 @@ export default defineTranslations('appointments', en, {
   callList: {
     title: 'K obvolání',
     text: 'Tyto rezervace úřad zrušil a klienti uvedli jen telefon.',
-    markContacted: 'Zavoláno',
+    markContacted: 'Potvrdit hovor',
   },
   affected: {
     title_one: 'Změna se týká {{count}} rezervace',
@@ -212,7 +212,7 @@ export default defineTranslations('appointments', en, {
     remove: '{{day}}: odebrat tento úsek',
   },
   closures: {
-    title: 'Mimořádná uzavření',
+    title: 'Uzavření',
     holidays: 'Ve státní svátky je zavřeno automaticky.',
     create: 'Přidat uzavření',
     emptyTitle: 'Žádné uzavření není v plánu',
