@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Without this, jest-expo replaces `fetch` with a stub, and tests could not call the server.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 // A zone far from the district's shows any time that is formatted in the device's zone.
@@ -47,6 +49,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // The default, one less than the core count, would leave half of a two-core machine idle.
+  maxWorkers: Math.min(availableParallelism(), 6),
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
 };
