@@ -13,8 +13,6 @@ export async function fetchDemoRecords(apiUrl: string) {
     return item;
   }
   const isFuture = (time: string): boolean => Date.parse(time) > Date.now();
-  const findPlace = (type: api.PlaceType) =>
-    findItem<api.PlaceRead>('places', (place) => place.type === type);
 
   return {
     alert: await findItem<api.AlertRead>('alerts'),
@@ -22,16 +20,24 @@ export async function fetchDemoRecords(apiUrl: string) {
     event: await findItem<api.EventRead>('events', (event) => isFuture(event.startsAt)),
     cancelledEvent: await findItem<api.EventRead>('events', (event) => event.isCancelled),
     pastEvent: await findItem<api.EventRead>('events/past', (event) => !event.isCancelled),
-    collectionPoint: await findPlace('collection_point'),
-    container: await findPlace('large_container'),
+    collectionPoint: await findItem<api.PlaceRead>(
+      'places',
+      ({ type, name }) => type === 'collection_point' && name.startsWith('Lipová'),
+    ),
+    container: await findItem<api.PlaceRead>('places', ({ type }) => type === 'large_container'),
     interestingPlace: await findItem<api.PlaceRead>('places', (place) => place.photoUrl),
     counter: await findItem<api.CounterRead>('counters', (counter) => counter.icon === 'id_card'),
-    appointment: await findItem<api.AppointmentRead>('appointments', ({ start }) => isFuture(start)),
+    appointment: await findItem<api.AppointmentRead>('appointments', ({ start }) =>
+      isFuture(start),
+    ),
     pastAppointment: await findItem<api.AppointmentRead>(
       'appointments',
       ({ start }) => !isFuture(start),
     ),
-    notice: await findItem<api.NoticeRead>('notices', ({ attachments }) => attachments[0]?.document),
+    notice: await findItem<api.NoticeRead>(
+      'notices',
+      ({ attachments }) => attachments[0]?.document,
+    ),
     situation: await findItem<api.LifeSituationRead>('situations', (item) => item.departmentId),
     issue: await findItem<api.MagazineIssueRead>('magazine'),
     report: await findItem<api.ReportRead>(

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, type ReactNode, useId, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { createStyles, MIN_TARGET_SIZE, RADIUS, SPACING, useTheme } from '../theme';
 import { BackButton } from './BackButton';
@@ -20,6 +21,23 @@ type CoverScreenProps = {
   footer?: ReactNode;
   children: ReactNode;
 };
+
+/** Keeps the light status bar readable over a bright photo. */
+function StatusBarScrim({ height }: { height: number }): ReactElement {
+  const gradientId = useId();
+
+  return (
+    <Svg aria-hidden style={StyleSheet.absoluteFill} width="100%" height={height}>
+      <Defs>
+        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+          <Stop offset="0" stopColor="#000000" stopOpacity={0.55} />
+          <Stop offset="1" stopColor="#000000" stopOpacity={0} />
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+    </Svg>
+  );
+}
 
 /** A detail screen under a full-bleed picture. The content has its own `ScreenTitle`. */
 export function CoverScreen({ cover, actions, footer, children }: CoverScreenProps): ReactElement {
@@ -56,7 +74,7 @@ export function CoverScreen({ cover, actions, footer, children }: CoverScreenPro
       >
         <View style={{ height: coverHeight + top }}>
           {cover}
-          <View style={[styles.statusBarScrim, { height: top }]} />
+          <StatusBarScrim height={2 * top} />
         </View>
         <View style={[styles.content, { paddingBottom: footer ? SPACING.lg : bottomPadding }]}>
           {children}
@@ -81,8 +99,6 @@ const useStyles = createStyles(({ colors }) => ({
     pointerEvents: 'box-none',
   },
   opaqueControls: { backgroundColor: colors.background },
-  // Keeps the light status bar readable over a bright photo.
-  statusBarScrim: { backgroundColor: 'rgba(0, 0, 0, 0.2)' },
   content: {
     gap: SPACING.md,
     marginTop: -RADIUS.sheet,

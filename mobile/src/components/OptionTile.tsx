@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, View, type ViewProps } from 'react-native';
 
-import { type ColorName, createStyles, RADIUS, SPACING, useTheme } from '../theme';
+import { type ColorName, createStyles, MIN_TARGET_SIZE, RADIUS, SPACING, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -15,6 +15,8 @@ type OptionTileProps = Omit<TouchableProps, 'label' | 'onPress' | 'children'> & 
   variant?: keyof typeof VARIANTS;
   isBusy?: boolean;
 };
+
+const MIN_TILE_WIDTH = 90;
 
 const VARIANTS = {
   plain: { icon: 'primary', text: 'foreground' },
@@ -65,12 +67,13 @@ export function OptionGrid(viewProps: ViewProps & { children: ReactNode }): Reac
   return <View style={styles.grid} {...viewProps} />;
 }
 
-const useStyles = createStyles(({ colors, outline, isLargeText }) => ({
+const useStyles = createStyles(({ colors, outline, isLargeText, textScale }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: {
     flexGrow: 1,
     flexShrink: 1,
     flexBasis: isLargeText ? '100%' : '30%',
+    minWidth: MIN_TILE_WIDTH * textScale,
     flexDirection: isLargeText ? 'row' : 'column',
     alignItems: 'center',
     gap: isLargeText ? SPACING.md : SPACING.xs,
@@ -82,6 +85,7 @@ const useStyles = createStyles(({ colors, outline, isLargeText }) => ({
   plain: { backgroundColor: colors.card },
   selected: { backgroundColor: colors.primary },
   placeholder: {
+    minWidth: MIN_TARGET_SIZE,
     minHeight: 80,
     justifyContent: isLargeText ? 'flex-start' : 'center',
     borderWidth: 1,

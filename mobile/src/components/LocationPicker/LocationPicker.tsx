@@ -91,7 +91,7 @@ export function LocationPicker(props: LocationPickerProps): ReactElement {
 
   return (
     <View style={styles.picker}>
-      <FieldLabel title={t('locationPicker.label')} />
+      {!value?.position && <FieldLabel title={t('locationPicker.label')} />}
       {value?.position && (
         <PositionCard
           position={value.position}

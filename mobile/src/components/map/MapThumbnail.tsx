@@ -6,7 +6,7 @@ import { createRegion, STREET_ZOOM } from '../../utils/mapRegion';
 import { isMapAvailable, MapCanvas } from './MapCanvas';
 import { IconPin } from './MapPins';
 
-const THUMBNAIL_HEIGHT = 120;
+const THUMBNAIL_HEIGHT = 96;
 
 type MapThumbnailProps = ComponentProps<typeof IconPin> & { position: Position };
 

@@ -35,7 +35,6 @@ export const notifications = defineMessages({
       denied: {
         title: 'Your phone blocks notifications',
         message: 'Messages only appear in the inbox.',
-        action: 'Settings',
       },
     },
   },
@@ -74,7 +73,6 @@ export const notifications = defineMessages({
       denied: {
         title: 'Telefon oznámení blokuje',
         message: 'Zprávy uvidíte jen v aplikaci.',
-        action: 'Nastavení',
       },
     },
   },

@@ -12,7 +12,7 @@ import { formatDay } from '../../utils/dateFormat';
 import { type Day, parseDay } from '../../utils/districtTime';
 import { joinSpokenParts } from '../../utils/text';
 
-const TILE_WIDTH = 68;
+const TILE_WIDTH = 64;
 
 type DayTileProps = { bookingDay: BookingDayRead; selectedDay: Day; onSelect: (day: Day) => void };
 

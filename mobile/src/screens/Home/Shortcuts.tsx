@@ -44,6 +44,11 @@ export function Shortcuts(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  quarterWidth: { flexBasis: '20%', paddingHorizontal: 0, paddingVertical: SPACING.md },
+  quarterWidth: {
+    flexBasis: '20%',
+    minWidth: MIN_SHORTCUT_WIDTH,
+    paddingHorizontal: 0,
+    paddingVertical: SPACING.md,
+  },
   halfWidth: { flexBasis: '40%' },
 });

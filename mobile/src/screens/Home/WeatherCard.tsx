@@ -20,6 +20,8 @@ import {
 } from './weather';
 
 const DAY_COUNT = 3;
+// Above this scale, the last day no longer fits beside the current weather.
+const MAX_FULL_ROW_TEXT_SCALE = 1.15;
 const GRADIENT_COLORS = { start: '#1C573E', end: '#2B7554' };
 const TEXT_COLOR = '#FFFFFF';
 const SUN_COLOR = '#F6DF8B';
@@ -50,12 +52,13 @@ function GradientBackground(): ReactElement {
 
 export function WeatherCard({ weather, now, onPress }: WeatherCardProps): ReactElement {
   const { t } = useTranslation();
-  const { colors, isHighContrast } = useTheme();
+  const { colors, isHighContrast, isLargeText, textScale } = useTheme();
   const styles = useStyles();
   const textColor = isHighContrast ? colors.foreground : TEXT_COLOR;
   const textStyle = { color: textColor };
   const today = getDistrictDay(now);
-  const nextDays = weather.days.filter((day) => day.date > today).slice(0, DAY_COUNT);
+  const dayCount = isLargeText || textScale <= MAX_FULL_ROW_TEXT_SCALE ? DAY_COUNT : DAY_COUNT - 1;
+  const nextDays = weather.days.filter((day) => day.date > today).slice(0, dayCount);
   const condition = weather.now && t(`weather.symbols.${weather.now.symbol}`);
   const staleText =
     weather.updatedAt &&
@@ -76,7 +79,7 @@ export function WeatherCard({ weather, now, onPress }: WeatherCardProps): ReactE
       <View style={styles.content}>
         {weather.now && (
           <View style={styles.current}>
-            <View style={styles.row}>
+            <View style={styles.temperature}>
               <AppText variant="display" style={textStyle}>
                 {formatTemperature(weather.now.temp)}
               </AppText>
@@ -139,6 +142,12 @@ const useStyles = createStyles(({ colors, isHighContrast, isLargeText, typograph
     paddingVertical: SPACING.md,
   },
   current: { flexGrow: 1, flexShrink: 1 },
+  temperature: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   day: {
     flexDirection: isLargeText ? 'row' : 'column',

@@ -21,7 +21,9 @@ export function PermissionBanner(): ReactElement | null {
       tone={isDenied ? 'warning' : 'info'}
       title={t(`notifications.permission.${permission}.title`)}
       message={t(`notifications.permission.${permission}.message`)}
-      actionTitle={t(`notifications.permission.${permission}.action`)}
+      actionTitle={t(
+        isDenied ? 'common.openSettings' : 'notifications.permission.undetermined.action',
+      )}
       onPress={isDenied ? openAppSettings : requestNotificationPermission}
     />
   );
