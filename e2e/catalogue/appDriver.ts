@@ -2,7 +2,7 @@ import type { Locator, Page, Request, Route } from '@playwright/test';
 
 import { DEMO_INSTALL_ID, expect } from '../support/fixtures';
 import type { DemoRecords } from './demoRecords';
-import type { ScreenState } from './types';
+import type { ScreenState, ServerState } from './types';
 import { getTexts, type Variant } from './variants';
 
 const API_PATTERN = /\/(api|health|media)\//;
@@ -21,6 +21,10 @@ declare global {
     location: { result: object };
     photos: { takePhoto: () => Promise<string> };
   };
+}
+
+function isRealServer(server: ServerState): boolean {
+  return server === 'demo' || server === 'empty';
 }
 
 /** Matches an accessible name that starts with `message`, with any interpolated values. */
@@ -45,7 +49,7 @@ async function waitForRender(idleMs: number): Promise<void> {
 export class AppDriver {
   private readonly pendingRequests = new Set<Request>();
   private readonly heldRoutes: Route[] = [];
-  private isServerPending = false;
+  private server: ServerState = 'empty';
   private cacheKey: string | undefined;
 
   constructor(
@@ -67,7 +71,7 @@ export class AppDriver {
       ...state.settings,
     };
     const cacheKey = `${server}:${settings.installId}`;
-    const clearsCache = cacheKey !== this.cacheKey || !['demo', 'empty'].includes(server);
+    const clearsCache = cacheKey !== this.cacheKey || !isRealServer(server);
     this.cacheKey = cacheKey;
 
     await this.page.evaluate((options) => preview.stopApp(options), { clearsCache });
@@ -95,24 +99,27 @@ export class AppDriver {
     await this.waitUntilIdle();
   }
 
-  async setServer(server: NonNullable<ScreenState['server']>): Promise<void> {
+  async setServer(server: ServerState): Promise<void> {
+    const wasIntercepting = !isRealServer(this.server);
+    this.server = server;
     // Removing the handler would let the requests that it holds reach the server.
     await Promise.allSettled(this.heldRoutes.splice(0).map((route) => route.abort()));
-    await this.page.unrouteAll();
     this.pendingRequests.clear();
-    this.isServerPending = server === 'pending';
-    if (server === 'demo' || server === 'empty') return;
-    await this.page.route(API_PATTERN, async (route) => {
-      if (server === 'pending') this.heldRoutes.push(route);
-      if (server === 'unreachable') await route.abort();
-      if (server === 'failing') await route.fulfill({ status: 500, json: SERVER_ERROR });
-    });
+    if (isRealServer(server)) await this.page.unrouteAll();
+    else if (!wasIntercepting)
+      await this.page.route(API_PATTERN, (route) => this.failRequest(route));
+  }
+
+  private async failRequest(route: Route): Promise<void> {
+    if (this.server === 'pending') this.heldRoutes.push(route);
+    else if (this.server === 'failing') await route.fulfill({ status: 500, json: SERVER_ERROR });
+    else await route.abort();
   }
 
   async waitUntilIdle(): Promise<void> {
     const countPendingWork = async (): Promise<number> => {
       await this.page.evaluate(waitForRender, RENDER_IDLE_MS);
-      if (this.isServerPending) return 0;
+      if (this.server === 'pending') return 0;
       // A debounced search shows its skeleton before it sends a request.
       const skeletons = this.page.locator('[role=progressbar]:not([aria-valuenow]):visible');
       return this.pendingRequests.size + (await skeletons.count());

@@ -5,7 +5,7 @@ import { type DemoRecords, fetchDemoRecords } from './demoRecords';
 import { FORM_SCREENS } from './formScreens';
 import { SERVICE_SCREENS } from './serviceScreens';
 import { SETTINGS_SCREENS } from './settingsScreens';
-import type { Catalogue, CatalogueEntry } from './types';
+import type { Catalogue, CatalogueEntry, ServerState } from './types';
 import type { Variant } from './variants';
 
 export const CATALOGUE: Catalogue = {
@@ -40,7 +40,7 @@ export const test = baseTest.extend<{ visitEntries: VisitEntries }>({
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets: variant.insets });
       app.page.on('pageerror', (error) => baseTest.expect.soft(error).toBeUndefined());
 
-      async function visitGroup(serverState: string, demo: DemoRecords): Promise<void> {
+      async function visitGroup(serverState: ServerState, demo: DemoRecords): Promise<void> {
         for (const entry of entries.filter(({ server = 'demo' }) => server === serverState)) {
           const visit = app.openState(entry, demo).then(() => inspectEntry(app, entry));
           await baseTest.expect.soft(visit, entry.name).resolves.toBeUndefined();
@@ -52,7 +52,7 @@ export const test = baseTest.extend<{ visitEntries: VisitEntries }>({
       await runServerCommand('seed_demo');
       const demo = await fetchDemoRecords(server.apiUrl);
       // Consecutive `demo` entries share the app's query cache.
-      for (const serverState of ['demo', 'pending', 'failing', 'unreachable']) {
+      for (const serverState of ['demo', 'pending', 'failing', 'unreachable'] as const) {
         await visitGroup(serverState, demo);
       }
     });

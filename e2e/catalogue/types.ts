@@ -2,12 +2,15 @@ import type { AppDriver } from './appDriver';
 import type { DemoRecords } from './demoRecords';
 import type { Texts } from './variants';
 
+/** `empty` has no seed; with the last three, the app starts without a cache. */
+export type ServerState = 'demo' | 'empty' | 'pending' | 'failing' | 'unreachable';
+
 /** One state of one screen, and how to reach it from a fresh install. */
 export type ScreenState = {
   /** A deep link. */
   path: string | ((demo: DemoRecords) => string);
-  /** `empty` has no seed; the last three start without a cache. The default is `demo`. */
-  server?: 'demo' | 'empty' | 'pending' | 'failing' | 'unreachable';
+  /** The default is `demo`. */
+  server?: ServerState;
   /** Fields of the settings store. */
   settings?: Record<string, unknown>;
   /** The state of other persisted stores, by store name. */

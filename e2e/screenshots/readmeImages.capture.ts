@@ -44,6 +44,8 @@ adminTest('readme image: back office', async ({ runServerCommand, signInAs }) =>
 
   const details = page.getByRole('region', { name: 'Details' });
   await expect(details.getByRole('img', { name: /^Photo 1/ })).toBeVisible();
+  // Off the row that the sign-in button's position would hover.
+  await page.mouse.move(0, 0);
   await page.waitForLoadState('networkidle');
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, 'back-office.png') });
 });

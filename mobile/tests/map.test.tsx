@@ -226,7 +226,9 @@ describe('list view', () => {
 
     await pressControl('List');
 
-    expect(await screen.findByText(/^Sports facility · 370\sm$/)).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: /Sports facility, 370\sm$/ }),
+    ).toBeOnTheScreen();
   });
 
   test('a build without a map shows the searchable list', async () => {

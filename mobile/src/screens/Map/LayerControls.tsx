@@ -39,7 +39,7 @@ export function LayerControls({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.chips}
       >
-        {/* In large text not even one layer's chip fits; the sheet has the same toggles. */}
+        {/* In large text no layer's chip fits the screen, so the sheet's button has a title. */}
         {isLargeText ? (
           <Chip
             title={t('map.layersTitle')}
@@ -49,18 +49,17 @@ export function LayerControls({
         ) : (
           <IconButton badgeCount={wasteFilterCount} {...sheetButtonProps} />
         )}
-        {!isLargeText &&
-          PLACE_TYPES.map((layer) => (
-            <Chip
-              key={layer}
-              role="checkbox"
-              icon={PLACE_APPEARANCES[layer].icon}
-              title={t(`map.layers.${layer}`)}
-              isSelected={layers.includes(layer)}
-              onPress={() => toggleLayer(layer)}
-              style={controlStyle}
-            />
-          ))}
+        {PLACE_TYPES.map((layer) => (
+          <Chip
+            key={layer}
+            role="checkbox"
+            icon={PLACE_APPEARANCES[layer].icon}
+            title={t(`map.layers.${layer}`)}
+            isSelected={layers.includes(layer)}
+            onPress={() => toggleLayer(layer)}
+            style={controlStyle}
+          />
+        ))}
       </ScrollView>
       <LayerSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </View>
