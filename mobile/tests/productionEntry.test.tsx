@@ -25,7 +25,11 @@ jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 jest.mock('expo-location', () => ({ requestForegroundPermissionsAsync: jest.fn() }));
 jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
+  ...jest.requireActual('expo-notifications/build/Notifications.types'),
+  ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
+  setNotificationChannelAsync: async () => null,
+  setNotificationHandler() {},
   getPermissionsAsync: async () => ({ granted: false, status: 'undetermined', canAskAgain: true }),
   getAllScheduledNotificationsAsync: async () => [],
   getLastNotificationResponse: () => null,
