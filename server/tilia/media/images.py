@@ -1,6 +1,7 @@
 """Uploaded images: verified, upright, without metadata, and with a thumbnail."""
 
 import asyncio
+import math
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from io import BytesIO
@@ -39,6 +40,12 @@ def convert_to_upright_rgba(image: Image.Image) -> Image.Image:
     return ImageOps.exif_transpose(rgba_image)
 
 
+def reduce_decoded_size(image: Image.Image) -> None:
+    """Decode a JPEG at the smallest scale that is large enough. Large buffers hold the GIL."""
+    scale = IMAGE_SIDE_PIXELS / max(image.size)
+    image.draft(None, (math.ceil(image.width * scale), math.ceil(image.height * scale)))
+
+
 def decode_image(content: bytes) -> Image.Image:
     resolution_error = errors.ImageResolutionError(
         f"image exceeds {MAX_MEGAPIXELS} megapixels", megapixels=MAX_MEGAPIXELS
@@ -47,6 +54,7 @@ def decode_image(content: bytes) -> Image.Image:
         image = Image.open(BytesIO(content), formats=["JPEG", "PNG", "WEBP"])
         if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
             raise resolution_error
+        reduce_decoded_size(image)
         image.thumbnail((IMAGE_SIDE_PIXELS, IMAGE_SIDE_PIXELS))
         return convert_to_upright_rgba(image)
     except Image.DecompressionBombError as error:
