@@ -28,10 +28,10 @@ export function useSelectedReport(filter: ReportFilter): ReportSelection {
   });
   const firstId = needsSelection && !firstPage.isFetching && firstPage.data?.items[0]?.id;
 
-  const selectFirstReport = useEffectEvent((reportId: string) => {
-    setUserSelectedId(undefined);
-    setSelectedId(reportId);
-  });
+  // The first report may be one that the user selected under an earlier filter.
+  if (firstId && userSelectedId) setUserSelectedId(undefined);
+
+  const selectFirstReport = useEffectEvent(setSelectedId);
   useEffect(() => {
     if (firstId) selectFirstReport(firstId);
   }, [firstId]);
