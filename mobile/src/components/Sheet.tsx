@@ -86,13 +86,15 @@ export function Sheet({
   );
 }
 
-const useStyles = createStyles(({ colors, outline, scrimColor }) => ({
+const useStyles = createStyles(({ colors, outline, scrimColor, isDark }) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: scrimColor },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.background,
+    // The scrim alone does not set a dark sheet apart.
+    ...(isDark && { borderWidth: 1, borderColor: colors.divider }),
     ...outline,
     borderBottomWidth: 0,
   },

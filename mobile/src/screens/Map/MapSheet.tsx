@@ -70,12 +70,14 @@ export function MapSheet({ topPosition, header, onClose, children }: MapSheetPro
   );
 }
 
-const useStyles = createStyles(({ colors, outline }) => ({
+const useStyles = createStyles(({ colors, outline, isDark }) => ({
   sheet: {
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.card,
     boxShadow: '0 -4px 16px rgba(0, 0, 0, 0.16)',
+    // A shadow does not show on a dark map.
+    ...(isDark && { borderWidth: 1, borderColor: colors.divider }),
     ...outline,
   },
   handleArea: { alignItems: 'center', paddingVertical: SPACING.sm },
