@@ -32,7 +32,10 @@ export const SERVICE_SCREENS: Catalogue = {
     'remove dialog': {
       path: 'magazine',
       async runSteps(app, { magazine }, { issue }) {
-        const label = magazine.downloadLabel.replace('{{number}}/{{year}}', `${issue.number}/${issue.year}`);
+        const label = magazine.downloadLabel.replace(
+          '{{number}}/{{year}}',
+          `${issue.number}/${issue.year}`,
+        );
         await app.pressControls(label, magazine.removeLabel);
       },
     },
