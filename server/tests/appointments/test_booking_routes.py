@@ -56,7 +56,7 @@ async def test_one_of_200_concurrent_bookings_succeeds(create_client, post_booki
 
 async def test_database_refuses_an_overlapping_appointment(client, book_appointment):
     booked = await call_service(get_entity, Appointment, (await book_appointment(client))["id"])
-    copied_names = ("counter_id", "ends_at", "name", "contact", "matter", "language", "search_text")
+    copied_names = ("counter_id", "ends_at", "name", "contact", "matter", "language")
     overlapping = Appointment(
         code="AAAAAA",
         starts_at=booked.starts_at + timedelta(minutes=10),

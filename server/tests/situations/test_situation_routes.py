@@ -21,6 +21,13 @@ async def test_list_situations_omits_drafts(editor, client):
     assert get_item_values(response, "title") == ["Published"]
 
 
+async def test_list_situations_omits_a_scheduled_guide(editor, client):
+    response = await post_situation(editor, publishedAt="2199-01-01T00:00:00Z")
+
+    assert response.status_code == 201
+    assert (await client.get("/api/v1/situations")).json()["items"] == []
+
+
 async def test_admin_list_pages_in_czech_order(editor):
     for category in ["Chov", "Hluk", "Čistota"]:
         await post_situation(editor, category=category)

@@ -49,6 +49,7 @@ class Place(ContentEntity):
     access_notes: Mapped[str | None]
     description: Mapped[str | None]
     photo_url: Mapped[str | None] = mapped_column(MediaReference)
+    photo_description: Mapped[str | None]
     valid_from: Mapped[datetime | None]
     valid_to: Mapped[datetime | None]
     search_text: Mapped[str] = declare_search_text("name", "address")

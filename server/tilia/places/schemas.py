@@ -33,6 +33,7 @@ class PlaceWrite(ApiModel):
     access_notes: LongText | None = None
     description: LongText | None = None
     photo_url: ImageReference | None = None
+    photo_description: ShortText | None = None
     valid_from: Instant | None = Field(default=None, validate_default=True)
     valid_to: Instant | None = Field(default=None, validate_default=True)
 
@@ -81,6 +82,7 @@ class PlaceRead(ApiModel):
     access_notes: str | None
     description: str | None
     photo_url: MediaUrl | None
+    photo_description: str | None
     valid_from: datetime | None
     valid_to: datetime | None
 

@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -33,3 +34,4 @@ class LifeSituation(ContentEntity):
     fees_text: Mapped[str | None]
     department_id: Mapped[UUID | None] = mapped_column(ForeignKey(Department.id), index=True)
     is_draft: Mapped[bool]
+    published_at: Mapped[datetime]

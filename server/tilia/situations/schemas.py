@@ -1,10 +1,13 @@
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
 
+from tilia.core.clock import get_current_time
 from tilia.core.schemas import (
     ApiModel,
+    Instant,
     LongText,
     ShortText,
     Text,
@@ -27,6 +30,7 @@ class LifeSituationWrite(ApiModel):
     fees_text: LongText | None = None
     department_id: UUID | None = None
     is_draft: bool = False
+    published_at: Instant = Field(default_factory=get_current_time)
 
 
 class LifeSituationUpdate(LifeSituationWrite, VersionedWrite):
@@ -47,3 +51,4 @@ class LifeSituationRead(ApiModel):
 
 class AdminLifeSituationRead(LifeSituationRead, VersionedRead):
     is_draft: bool
+    published_at: datetime

@@ -3,6 +3,7 @@ from collections.abc import Sequence
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tilia.core.clock import get_current_time
 from tilia.core.entities import add_entity, update_entity
 from tilia.core.pagination import PageRequest, fetch_page
 from tilia.core.search import build_search_filter
@@ -14,8 +15,10 @@ SORT_COLUMNS = (LifeSituation.category, LifeSituation.title, LifeSituation.id)
 
 
 async def list_published_situations(session: AsyncSession) -> Sequence[LifeSituation]:
-    statement = select(LifeSituation).where(~LifeSituation.is_draft).order_by(*SORT_COLUMNS)
-    return (await session.scalars(statement)).all()
+    statement = select(LifeSituation).where(
+        ~LifeSituation.is_draft, LifeSituation.published_at <= get_current_time()
+    )
+    return (await session.scalars(statement.order_by(*SORT_COLUMNS))).all()
 
 
 async def list_all_situations(

@@ -10,34 +10,31 @@ import type { FormFields } from './useSchemaForm';
 type Props = {
   form: FormFields;
   urlField?: string;
-  /** Null where the record has no description for its image. */
-  descriptionField?: string | null;
+  descriptionField?: string;
 };
 
 export function ImageFields(props: Props): ReactElement {
   const { form, urlField = 'imageUrl', descriptionField = 'imageDescription' } = props;
   const { t } = useTranslation();
   const { value: imageUrl, onChange: setImageUrl } = form.getInputProps(urlField);
-  const descriptionProps = descriptionField ? form.getInputProps(descriptionField) : undefined;
+  const descriptionProps = form.getInputProps(descriptionField);
 
   function removeImage(): void {
     setImageUrl(null);
-    descriptionProps?.onChange(null);
+    descriptionProps.onChange(null);
   }
 
   return (
     <Section title={t('image.title')}>
       {imageUrl ? (
         <>
-          <Image src={imageUrl} alt={descriptionProps?.value ?? ''} radius="md" mah={220} />
-          {descriptionProps && (
-            <Textarea
-              label={t('image.description')}
-              description={t('image.descriptionHint')}
-              minRows={1}
-              {...descriptionProps}
-            />
-          )}
+          <Image src={imageUrl} alt={descriptionProps.value} radius="md" mah={220} />
+          <Textarea
+            label={t('image.description')}
+            description={t('image.descriptionHint')}
+            minRows={1}
+            {...descriptionProps}
+          />
           <Button variant="default" onClick={removeImage}>
             {t('actions.remove')}
           </Button>

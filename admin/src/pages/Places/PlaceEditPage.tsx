@@ -147,7 +147,7 @@ export function PlaceEditPage(): ReactElement {
         <>
           <AvailabilitySection form={form} />
           <WasteSection form={form} />
-          <ImageFields form={form} urlField="photoUrl" descriptionField={null} />
+          <ImageFields form={form} urlField="photoUrl" descriptionField="photoDescription" />
         </>
       )}
     >

@@ -1,4 +1,4 @@
-import { Autocomplete, NativeSelect, Switch, Textarea, TextInput } from '@mantine/core';
+import { Autocomplete, NativeSelect, Textarea, TextInput } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,11 +13,12 @@ import { listSituationCategoriesOptions } from '../../api/generated/@tanstack/re
 import { zLifeSituationWrite, zSituationIcon } from '../../api/generated/zod.gen';
 import { DepartmentSelect } from '../../components/form/DepartmentSelect';
 import { EditPage } from '../../components/form/EditPage';
+import { PublishingFields } from '../../components/publishing';
 import { Section } from '../../components/Section';
 import { TextListFields } from './TextListFields';
 
 export function SituationEditPage(): ReactElement {
-  const { t } = useTranslation(['situations', 'common']);
+  const { t } = useTranslation('situations');
   const categoriesQuery = useQuery(listSituationCategoriesOptions());
 
   return (
@@ -34,29 +35,28 @@ export function SituationEditPage(): ReactElement {
         steps: [''],
         documents: [],
         isDraft: false,
+        publishedAt: new Date().toISOString(),
       }}
       createTitle={t('create')}
       getTitle={(situation) => situation.title}
       renderAside={(form) => (
-        <Section title={t('common:publishing.title')}>
-          <Autocomplete
-            label={t('fields.category')}
-            description={t('fields.categoryHint')}
-            data={categoriesQuery.data?.items}
-            {...form.getInputProps('category')}
-          />
-          <NativeSelect
-            label={t('fields.icon')}
-            data={zSituationIcon.options.map((value) => ({ value, label: t(`icons.${value}`) }))}
-            {...form.getInputProps('icon')}
-          />
-          <DepartmentSelect {...form.getInputProps('departmentId')} />
-          <Switch
-            label={t('common:publishing.isDraft')}
-            description={t('common:publishing.isDraftHint')}
-            {...form.getInputProps('isDraft', { type: 'checkbox' })}
-          />
-        </Section>
+        <>
+          <PublishingFields form={form} canNotify={false} />
+          <Section>
+            <Autocomplete
+              label={t('fields.category')}
+              description={t('fields.categoryHint')}
+              data={categoriesQuery.data?.items}
+              {...form.getInputProps('category')}
+            />
+            <NativeSelect
+              label={t('fields.icon')}
+              data={zSituationIcon.options.map((value) => ({ value, label: t(`icons.${value}`) }))}
+              {...form.getInputProps('icon')}
+            />
+            <DepartmentSelect {...form.getInputProps('departmentId')} />
+          </Section>
+        </>
       )}
     >
       {(form) => (

@@ -49,9 +49,7 @@ export function SituationListPage(): ReactElement {
           title={situation.title}
           subtitle={`${situation.category} · ${t('stepCount', { count: situation.steps.length })}`}
         >
-          {situation.isDraft && (
-            <PublishingBadge item={{ isDraft: true, publishedAt: situation.updatedAt }} />
-          )}
+          <PublishingBadge item={situation} />
         </ListRow>
       )}
     />

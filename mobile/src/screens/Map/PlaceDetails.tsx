@@ -44,6 +44,7 @@ export function PlaceDetails({ place }: { place: PlaceRead }): ReactElement {
       {place.photoUrl ? (
         <CoverImage
           imageUrl={place.photoUrl}
+          description={place.photoDescription}
           artwork={{ icon: PLACE_APPEARANCES[place.type].icon, palette: 'purple' }}
           style={styles.photo}
         />

@@ -816,6 +816,7 @@ def upgrade() -> None:
         sa.Column("fees_text", sa.Text(), nullable=True),
         sa.Column("department_id", sa.Uuid(), nullable=True),
         sa.Column("is_draft", sa.Boolean(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
@@ -976,6 +977,7 @@ def upgrade() -> None:
         sa.Column("access_notes", sa.Text(), nullable=True),
         sa.Column("description", sa.Text(), nullable=True),
         sa.Column("photo_url", sa.Text(), nullable=True),
+        sa.Column("photo_description", sa.Text(), nullable=True),
         sa.Column("valid_from", sa.DateTime(timezone=True), nullable=True),
         sa.Column("valid_to", sa.DateTime(timezone=True), nullable=True),
         sa.Column(
