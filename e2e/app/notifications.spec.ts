@@ -14,7 +14,7 @@ async function waitUntilRegistered(page: Page): Promise<void> {
   );
 }
 
-test('acceptance check 12 with the production adapter: only subscribed topics arrive', async ({
+test('the production adapter receives only subscribed topics over the socket', async ({
   openPreview,
   runServerCommand,
 }) => {

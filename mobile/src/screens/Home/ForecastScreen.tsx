@@ -63,7 +63,8 @@ function Forecast({ weather }: { weather: WeatherRead | null }): ReactElement {
 
   return (
     <>
-      <WeatherCard weather={weather} now={now} />
+      {/* The rows below have the days, unless the card would be empty without them. */}
+      <WeatherCard weather={weather.now ? { ...weather, days: [] } : weather} now={now} />
       {days.length > 0 && (
         <>
           <SectionHeader title={t('weather.nextDays')} />
