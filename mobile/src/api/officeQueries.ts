@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { cacheListItem } from './cachedLists';
 import type { AppointmentRead, CounterRead, DepartmentRead } from './generated';
 import {
   listAppointmentsOptions,
@@ -7,7 +8,7 @@ import {
   listDepartmentsOptions,
 } from './generated/@tanstack/react-query.gen';
 import { selectItems } from './pagination';
-import { persistQuery, queryClient } from './queryClient';
+import { queryClient } from './queryClient';
 
 export function useDepartments(): UseQueryResult<DepartmentRead[], unknown> {
   return useQuery({ ...listDepartmentsOptions(), select: selectItems });
@@ -26,14 +27,6 @@ export function reloadAppointments(): void {
   void queryClient.invalidateQueries({ queryKey: listAppointmentsOptions().queryKey });
 }
 
-/** Stores a write's response, so that it stays readable even if the connection is lost now. */
-export async function cacheAppointment(appointment: AppointmentRead): Promise<void> {
-  const { queryKey } = listAppointmentsOptions();
-  await queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData(queryKey, (page) => ({
-    items: [appointment, ...(page?.items ?? []).filter(({ id }) => id !== appointment.id)],
-    nextCursor: null,
-  }));
-  await persistQuery(queryKey);
-  reloadAppointments();
+export function cacheAppointment(appointment: AppointmentRead): Promise<void> {
+  return cacheListItem(listAppointmentsOptions(), appointment);
 }

@@ -1,6 +1,6 @@
 import type { InfiniteData } from '@tanstack/react-query';
 
-type Page<Item> = { items: Item[]; nextCursor: string | null };
+export type Page<Item> = { items: Item[]; nextCursor: string | null };
 
 /** Completes a generated `…InfiniteOptions()`. Its first page parameter is an empty request. */
 export const CURSOR_PAGING = {

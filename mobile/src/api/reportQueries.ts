@@ -1,13 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { cacheListItem } from './cachedLists';
 import type { PublicReport, ReportRead, ReportStatus } from './generated';
 import {
   listFollowedReportsOptions,
   listOwnReportsOptions,
 } from './generated/@tanstack/react-query.gen';
-import { persistQuery, queryClient } from './queryClient';
-
-type ReportPage<Report> = { items: Report[]; nextCursor: string | null };
 
 export function isOpenStatus(status: ReportStatus): boolean {
   return status !== 'resolved' && status !== 'rejected';
@@ -19,28 +17,10 @@ export function useActiveReportCount(): number {
   return reports.filter((report) => isOpenStatus(report.status)).length;
 }
 
-function prependReport<Report extends { id: string }>(
-  page: ReportPage<Report> | undefined,
-  report: Report,
-): ReportPage<Report> {
-  const otherReports = page?.items.filter(({ id }) => id !== report.id) ?? [];
-  return { items: [report, ...otherReports], nextCursor: null };
+export function cacheOwnReport(report: ReportRead): Promise<void> {
+  return cacheListItem(listOwnReportsOptions(), report);
 }
 
-/** Adds a sent report to the offline list, in case the connection drops before a refetch. */
-export async function cacheOwnReport(report: ReportRead): Promise<void> {
-  const options = listOwnReportsOptions();
-  // A background run has not restored the list yet, and would replace it with this one report.
-  await queryClient.prefetchQuery({ ...options, staleTime: Infinity });
-  // A response that was requested before the upload would lack the report.
-  await queryClient.cancelQueries({ queryKey: options.queryKey });
-  queryClient.setQueryData(options.queryKey, (page) => prependReport(page, report));
-  await persistQuery(options.queryKey);
-  void queryClient.invalidateQueries({ queryKey: options.queryKey });
-}
-
-export function cacheFollowedReport(report: PublicReport): void {
-  const { queryKey } = listFollowedReportsOptions();
-  queryClient.setQueryData(queryKey, (page) => prependReport(page, report));
-  void queryClient.invalidateQueries({ queryKey });
+export function cacheFollowedReport(report: PublicReport): Promise<void> {
+  return cacheListItem(listFollowedReportsOptions(), report);
 }

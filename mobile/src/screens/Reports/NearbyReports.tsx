@@ -36,7 +36,7 @@ export function NearbyReports({ category, position, onFollow }: NearbyReportsPro
   const following = useMutation({
     ...followReportMutation(),
     onSuccess(report) {
-      cacheFollowedReport(report);
+      void cacheFollowedReport(report);
       void nearbyQuery.refetch();
     },
     onError: (error) => showErrorToast(getErrorMessage(error)),

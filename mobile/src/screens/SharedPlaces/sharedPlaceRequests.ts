@@ -1,30 +1,15 @@
 import { randomUUID } from 'expo-crypto';
 
+import { cacheListItem, updateCachedList } from '../../api/cachedLists';
 import { isNotFoundError } from '../../api/errors';
-import {
-  createSharedPlace,
-  deleteOwnSharedPlace,
-  type SharedPlaceForm,
-  type SharedPlaceRead,
-} from '../../api/generated';
+import { createSharedPlace, deleteOwnSharedPlace, type SharedPlaceForm } from '../../api/generated';
 import {
   listOwnSharedPlacesOptions,
   listPlacesOptions,
 } from '../../api/generated/@tanstack/react-query.gen';
-import { persistQuery, queryClient } from '../../api/queryClient';
+import { queryClient } from '../../api/queryClient';
 import { createUploadOptions } from '../../api/upload';
 import { useSharedPlaceDraftStore } from '../../storage/sharedPlaceDraftStore';
-
-/** Shows a write at once, also when the refetch that follows it fails. */
-function updateOwnPlaces(changeItems: (items: SharedPlaceRead[]) => SharedPlaceRead[]): void {
-  const { queryKey } = listOwnSharedPlacesOptions();
-  const page = queryClient.getQueryData(queryKey);
-  if (page) {
-    queryClient.setQueryData(queryKey, { ...page, items: changeItems(page.items) });
-    void persistQuery(queryKey);
-  }
-  void queryClient.invalidateQueries({ queryKey });
-}
 
 export async function sendSharedPlace(body: Omit<SharedPlaceForm, 'photo'>): Promise<void> {
   const draft = useSharedPlaceDraftStore.getState();
@@ -36,7 +21,7 @@ export async function sendSharedPlace(body: Omit<SharedPlaceForm, 'photo'>): Pro
     body,
     headers,
   });
-  updateOwnPlaces((items) => [place, ...items.filter(({ id }) => id !== place.id)]);
+  await cacheListItem(listOwnSharedPlacesOptions(), place);
 }
 
 export async function deleteSharedPlace(sharedPlaceId: string): Promise<void> {
@@ -46,7 +31,9 @@ export async function deleteSharedPlace(sharedPlaceId: string): Promise<void> {
     // An earlier request, whose response was lost, has already deleted it.
     if (!isNotFoundError(error)) throw error;
   }
-  updateOwnPlaces((items) => items.filter(({ id }) => id !== sharedPlaceId));
+  await updateCachedList(listOwnSharedPlacesOptions(), (items) =>
+    items.filter(({ id }) => id !== sharedPlaceId),
+  );
   refreshPublicPlaces();
 }
 
