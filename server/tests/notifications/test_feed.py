@@ -64,11 +64,14 @@ async def test_feed_omits_topic_that_is_off(client, subscribe_device):
         (Topic.EMERGENCIES, "Školní", ["Lipová"], 0),
         (Topic.EMERGENCIES, "Školní", [], 1),
         (Topic.EMERGENCIES, None, ["Lipová"], 1),
+        (Topic.EMERGENCIES, "Former name", ["Lipová"], 1),
     ],
 )
 async def test_feed_filters_by_saved_street(
-    client, subscribe_device, topic, saved_street, streets, expected_count
+    client, create_street, subscribe_device, topic, saved_street, streets, expected_count
 ):
+    for name in ("Lipová", "Školní", "Bělohorská"):
+        await create_street(name=name)
     fetch_messages = await subscribe_device(client, topics=[topic], street=saved_street)
 
     await send_message(topic, streets=streets)

@@ -133,3 +133,13 @@ async def test_pending_count_excludes_decided_places(client, editor, shared_plac
     await post_rejection(editor, shared_place)
 
     assert (await editor.get(f"{ADMIN_PATH}/pending-count")).json() == 1
+
+
+async def test_rejecting_a_public_place_revokes_its_photo_url(client, editor, shared_place):
+    await post_approval(editor, shared_place)
+
+    await post_rejection(editor, shared_place)
+
+    [own_place] = (await client.get(OWN_PATH)).json()["items"]
+    assert (await client.get(shared_place["photoUrl"])).status_code == 404
+    assert (await client.get(own_place["photoUrl"])).status_code == 200

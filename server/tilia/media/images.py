@@ -7,11 +7,18 @@ from dataclasses import dataclass
 from io import BytesIO
 from tempfile import TemporaryFile
 
+from anyio import to_thread
 from PIL import ExifTags, Image, ImageOps, UnidentifiedImageError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tilia.media import errors
-from tilia.media.storage import MEDIA_PREFIX, delete_file, generate_media_path, store_file
+from tilia.media.storage import (
+    MEDIA_PREFIX,
+    delete_file,
+    generate_media_path,
+    resolve_media_path,
+    store_file,
+)
 
 MAX_MEGABYTES = 15
 MAX_MEGAPIXELS = 50
@@ -110,3 +117,13 @@ async def store_image(session: AsyncSession, image: ProcessedImage) -> str:
 def delete_image(session: AsyncSession, image_path: str) -> None:
     delete_file(session, image_path)
     delete_file(session, get_thumbnail_path(image_path))
+
+
+async def rename_image(session: AsyncSession, image_path: str) -> str:
+    """Move a stored image to a new media path, which revokes the old URL."""
+    content, thumbnail_content = [
+        await to_thread.run_sync(resolve_media_path(path).read_bytes)
+        for path in (image_path, get_thumbnail_path(image_path))
+    ]
+    delete_image(session, image_path)
+    return await store_image(session, ProcessedImage(content, thumbnail_content))

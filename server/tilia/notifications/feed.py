@@ -1,6 +1,6 @@
 """A device's subscription, and its view of the notification log."""
 
-from sqlalchemy import ColumnElement, false, func, or_, select
+from sqlalchemy import ColumnElement, exists, false, func, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -13,6 +13,7 @@ from tilia.notifications.schemas import (
     SubscriptionRead,
     SubscriptionWrite,
 )
+from tilia.streets.models import Street
 from tilia.streets.names import normalize_street_name
 
 PAGE_SIZE = 100
@@ -38,14 +39,13 @@ async def find_subscription(session: AsyncSession, install_hash: str) -> Subscri
 def build_subscription_filter(subscription: SubscriptionRead) -> ColumnElement[bool]:
     if not subscription.topics:
         return false()
-    if subscription.street:
-        matches_street = Notification.street_keys.contains(
-            [normalize_street_name(subscription.street)]
-        )
-    else:
-        matches_street = Notification.topic == Topic.EMERGENCIES
+    street_key = normalize_street_name(subscription.street or "")
+    has_known_street = exists().where(Street.normalized_name == street_key)
     return Notification.topic.in_(subscription.topics) & or_(
-        Notification.street_keys.is_(None), matches_street
+        Notification.street_keys.is_(None),
+        Notification.street_keys.contains([street_key]),
+        # A device whose street was renamed or deleted gets every alert, as one without a street.
+        (Notification.topic == Topic.EMERGENCIES) & ~has_known_street,
     )
 
 

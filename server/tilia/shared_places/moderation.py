@@ -10,6 +10,7 @@ from tilia.core.errors import NotFoundError
 from tilia.core.language import LocalizedText
 from tilia.core.pagination import PageRequest, fetch_page
 from tilia.core.search import build_word_filter
+from tilia.media.images import rename_image
 from tilia.notifications.service import notify_devices
 from tilia.places.models import PlaceType
 from tilia.places.schemas import PlaceWrite
@@ -95,6 +96,9 @@ async def reject_shared_place(
 ) -> SharedPlace:
     shared_place = await lock_shared_place(session, shared_place_id)
     await delete_public_copy(session, shared_place.id)
+    if shared_place.status is SharedPlaceStatus.APPROVED and shared_place.photo_url:
+        # Its URL has been public; from now on only the author and staff may know it.
+        shared_place.photo_url = await rename_image(session, shared_place.photo_url)
     shared_place.rejection_reason = reason
     if shared_place.status is not SharedPlaceStatus.REJECTED:
         await change_status(session, shared_place, SharedPlaceStatus.REJECTED)
