@@ -15,7 +15,11 @@ export type { ListSection };
 type Paging = { hasNextPage: boolean; isFetching: boolean; fetchNextPage: () => unknown };
 
 type GroupedListProps<Item> = {
-  /** Each section is one card of rows. Memoize it when the list is long. */
+  /**
+   * Each section is one card of rows. Memoize it when the list is long. Never derive it from
+   * `useDeferredValue` or a transition: FlashList mutates its layout while rendering, and crashes
+   * when React discards such a render.
+   */
   sections: ListSection<Item>[];
   getKey: (item: Item) => string;
   renderRow: (item: Item) => ReactElement;

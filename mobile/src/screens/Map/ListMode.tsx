@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -75,13 +75,12 @@ export function ListMode(props: ListModeProps): ReactElement {
   const { isLargeText } = useTheme();
   const now = useNow();
   const [searchText, setSearchText] = useState('');
-  const deferredSearchText = useDeferredValue(searchText);
 
   const searchPlaces = useMemo(
     () => createPlaceSearch(sortByDistance(filteredPlaces, origin.position)),
     [filteredPlaces, origin.position],
   );
-  const items = useMemo(() => searchPlaces(deferredSearchText), [searchPlaces, deferredSearchText]);
+  const items = useMemo(() => searchPlaces(searchText), [searchPlaces, searchText]);
   const sections = useMemo(() => [{ items }], [items]);
   const isFiltered = placesQuery.data !== undefined && items.length < placesQuery.data.length;
   useResultAnnouncement(isFiltered ? items.length : undefined);

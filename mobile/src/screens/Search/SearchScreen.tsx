@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '../../components/Chip';
@@ -65,7 +65,7 @@ export function SearchScreen(): ReactElement {
   const now = useNow();
   const [typedQuery, setTypedQuery] = useState('');
   const [chosenKind, setChosenKind] = useState<ResultKind>();
-  const query = useDeferredValue(typedQuery.trim());
+  const query = typedQuery.trim();
   const { matchesByKind, isLoading, cachedQuery } = useSearchResults(query, now);
 
   const countMatches = (kind: ResultKind): number => matchesByKind[kind].length;

@@ -1,5 +1,5 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import type {
   DepartmentRead,
@@ -61,9 +61,7 @@ function useMatches<Item>(
   buildIndex: (items: Item[]) => SearchIndex<Item>,
   query: string,
 ): Item[] {
-  // The screen and its keyboard appear before the first index is built.
-  const deferredItems = useDeferredValue(items, []);
-  const index = useMemo(() => buildIndex(deferredItems ?? []), [deferredItems, buildIndex]);
+  const index = useMemo(() => buildIndex(items ?? []), [items, buildIndex]);
   return useMemo(() => (query === '' ? [] : queryIndex(index, query)), [index, query]);
 }
 
