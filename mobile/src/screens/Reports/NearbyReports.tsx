@@ -35,8 +35,8 @@ export function NearbyReports({ category, position, onFollow }: NearbyReportsPro
   });
   const following = useMutation({
     ...followReportMutation(),
-    onSuccess(report) {
-      void cacheFollowedReport(report);
+    async onSuccess(report) {
+      await cacheFollowedReport(report);
       void nearbyQuery.refetch();
     },
     onError: (error) => showErrorToast(getErrorMessage(error)),
