@@ -71,3 +71,12 @@ export async function refreshQuery<Data, Failure, Key extends QueryKey>(
 export function persistQuery(queryKey: QueryKey): Promise<void> {
   return persister.persistQueryByKey(queryKey, queryClient);
 }
+
+/** Refetches the matching queries, on screen or not, after the server's data has changed. */
+export async function reloadQueries(queryKey: QueryKey): Promise<void> {
+  // Invalidating does not restart a query's first fetch, whose older answer would count as fresh.
+  const queries = queryClient.getQueryCache().findAll({ queryKey });
+  const firstFetches = queries.filter(({ state }) => state.data === undefined);
+  await Promise.allSettled(firstFetches.map((query) => query.promise));
+  await queryClient.invalidateQueries({ queryKey, refetchType: 'all' });
+}

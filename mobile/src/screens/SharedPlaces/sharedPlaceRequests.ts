@@ -7,7 +7,7 @@ import {
   listOwnSharedPlacesOptions,
   listPlacesOptions,
 } from '../../api/generated/@tanstack/react-query.gen';
-import { queryClient } from '../../api/queryClient';
+import { reloadQueries } from '../../api/queryClient';
 import { createUploadOptions } from '../../api/upload';
 import { useSharedPlaceDraftStore } from '../../storage/sharedPlaceDraftStore';
 
@@ -38,6 +38,5 @@ export async function deleteSharedPlace(sharedPlaceId: string): Promise<void> {
 }
 
 export function refreshPublicPlaces(): void {
-  const { queryKey } = listPlacesOptions();
-  void queryClient.invalidateQueries({ queryKey, refetchType: 'all' });
+  void reloadQueries(listPlacesOptions().queryKey);
 }

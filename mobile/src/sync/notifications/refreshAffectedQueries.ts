@@ -1,6 +1,6 @@
 import type * as sdk from '../../api/generated/sdk.gen';
 import { getHomeOptions } from '../../api/generated/@tanstack/react-query.gen';
-import { queryClient, refreshQuery } from '../../api/queryClient';
+import { refreshQuery, reloadQueries } from '../../api/queryClient';
 import type { PushMessage } from '../../platform/push';
 import { getPathArea, isEmergency } from '../../utils/pushMessages';
 
@@ -20,9 +20,7 @@ export async function refreshAffectedQueries(messages: PushMessage[]): Promise<v
   const operations = new Set(areas.flatMap((area) => OPERATIONS_BY_AREA[area] ?? []));
   await Promise.allSettled([
     // Unmounted queries too: reminders and the offline cache are built from them.
-    ...Array.from(operations, (operation) =>
-      queryClient.invalidateQueries({ queryKey: [{ _id: operation }], refetchType: 'all' }),
-    ),
+    ...Array.from(operations, (operation) => reloadQueries([{ _id: operation }])),
     // Loaded even in a background run, so that the alert opens if the network fails afterwards.
     messages.some(isEmergency) && refreshQuery(getHomeOptions()),
   ]);
